@@ -73,3 +73,6 @@ export interface PendingEdit {
   oldValue: ConfigValue;
   newValue: ConfigValue;
 }
+
+export const MAX_DNS_SERVER_COUNT = 2;
+export const MAX_NTP_SERVER_COUNT = 3;
