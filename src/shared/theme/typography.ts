@@ -1,0 +1,44 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { StyleSheet, type TextStyle } from 'react-native';
+
+export const FONT_ASSETS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  JetBrainsMono_400Regular,
+  JetBrainsMono_700Bold,
+};
+
+export const FONT_FAMILY = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  mono: 'JetBrainsMono_400Regular',
+  monoBold: 'JetBrainsMono_700Bold',
+} satisfies Record<string, keyof typeof FONT_ASSETS>;
+
+// The font's contextual ligatures would merge the `::` of an address or the `++` of a fingerprint.
+const MONO: TextStyle = { fontFamily: FONT_FAMILY.mono, fontVariant: ['no-contextual'] };
+
+export const TEXT_STYLES = StyleSheet.create({
+  largeTitle: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  title: { fontFamily: FONT_FAMILY.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  headline: { fontFamily: FONT_FAMILY.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  subheadline: { fontFamily: FONT_FAMILY.semibold, fontSize: 15, lineHeight: 20 },
+  body: { fontFamily: FONT_FAMILY.regular, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: FONT_FAMILY.semibold, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: FONT_FAMILY.semibold, fontSize: 12, lineHeight: 16 },
+  mono: { ...MONO, fontSize: 16, lineHeight: 24 },
+  monoSmall: { ...MONO, fontSize: 14, lineHeight: 20 },
+  monoSmallBold: { ...MONO, fontFamily: FONT_FAMILY.monoBold, fontSize: 14, lineHeight: 20 },
+  monoCaption: { ...MONO, fontSize: 12, lineHeight: 18 },
+});
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Input } from './Input';
+import { useTranslation } from '../../i18n/useTranslation';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.box}>
+      <Icon name="search" color="captionText" size={18} />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        returnKeyType="search"
+        value={value}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  input: { paddingHorizontal: SPACING.md },
+}));
