@@ -1,0 +1,36 @@
+import type { HistoryRecord } from './historyRecord';
+
+// Every `records` parameter is in the order of the history snapshot: newest first.
+
+/** The records that no later verified run of the same controller supersedes. */
+export function listCurrentRecords(records: readonly HistoryRecord[]): HistoryRecord[] {
+  const verifiedMacs = new Set<string>();
+  const currentRecords: HistoryRecord[] = [];
+  for (const record of records) {
+    if (!verifiedMacs.has(record.mac)) {
+      currentRecords.push(record);
+    }
+    if (record.status === 'verified') {
+      verifiedMacs.add(record.mac);
+    }
+  }
+  return currentRecords;
+}
+
+/** The runs that still need a check. */
+export function listUnresolvedRecords(records: readonly HistoryRecord[]): HistoryRecord[] {
+  return listCurrentRecords(records).filter((record) => record.status === 'notVerified');
+}
+
+/** Skips failed runs, which neither configure a controller nor settle an earlier run. */
+export function indexLatestRecordsByMac(
+  records: readonly HistoryRecord[],
+): ReadonlyMap<string, HistoryRecord> {
+  const recordsByMac = new Map<string, HistoryRecord>();
+  for (const record of records) {
+    if (record.status !== 'failed' && !recordsByMac.has(record.mac)) {
+      recordsByMac.set(record.mac, record);
+    }
+  }
+  return recordsByMac;
+}

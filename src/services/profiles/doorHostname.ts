@@ -1,0 +1,48 @@
+import type { DiscoveredController } from '@controller/discovery/types';
+import { MAX_HOSTNAME_LENGTH, parseHostname } from '@controller/network/hostInput';
+import { acceptInput, rejectInput, type ParseResult } from '@controller/network/parseResult';
+
+import { listCurrentRecords } from '../history/historyQueries';
+import type { HistoryRecord } from '../history/historyRecord';
+import { createSlug } from '../slug';
+
+/** Leaves room for the hyphen and a door name of one character. */
+const MAX_PREFIX_LENGTH = MAX_HOSTNAME_LENGTH - 2;
+
+/** `HQ`, `hq-` and `hq_` all give `hq`. An empty prefix is valid. */
+export function parseHostnamePrefix(input: string): ParseResult<string> {
+  const prefix = createSlug(input);
+  if (prefix.length > MAX_PREFIX_LENGTH) {
+    return rejectInput({ code: 'hostnameTooLong', params: { maxLength: MAX_PREFIX_LENGTH } });
+  }
+  const shortestHostname = createDoorHostname(prefix, 'a');
+  return shortestHostname.isValid ? acceptInput(prefix) : shortestHostname;
+}
+
+/** With the prefix `hq`, both `Hal 2 Oost` and `HQ hal 2 oost` give `hq-hal-2-oost`. */
+export function createDoorHostname(hostnamePrefix: string, doorName: string): ParseResult<string> {
+  const slug = createSlug(doorName);
+  const needsPrefix =
+    slug !== '' && hostnamePrefix !== '' && !slug.startsWith(`${hostnamePrefix}-`);
+  return parseHostname(needsPrefix ? `${hostnamePrefix}-${slug}` : slug);
+}
+
+interface KnownControllers {
+  controllers: readonly DiscoveredController[];
+  records: readonly HistoryRecord[];
+}
+
+/** The MAC of another controller that has `hostname` or may have it, or null. */
+export function findDuplicateHostnameMac(
+  hostname: string,
+  ownMac: string,
+  { controllers, records }: KnownControllers,
+): string | null {
+  const recordedControllers = listCurrentRecords(records)
+    .filter((record) => record.status !== 'failed')
+    .map(({ mac, targetConfig }) => ({ mac, name: targetConfig.network.hostname }));
+  const duplicate = [...controllers, ...recordedControllers].find(
+    ({ mac, name }) => mac !== ownMac && name.toLowerCase() === hostname.toLowerCase(),
+  );
+  return duplicate?.mac ?? null;
+}

@@ -1,0 +1,155 @@
+import type { NetworkConfig } from '@controller/config/types';
+import type { Discovery } from '@controller/discovery/types';
+import { DEFAULT_SSH_PORT } from '@controller/network/endpoint';
+import {
+  convertIntegerToIpv4,
+  convertIpv4ToInteger,
+  getHostRange,
+  isInSubnet,
+  isIpv4Address,
+} from '@controller/network/subnet';
+
+import type { ProfileSettings, StaticProfileNetwork } from './siteProfile';
+import { listCurrentRecords } from '../history/historyQueries';
+import type { HistoryRecord } from '../history/historyRecord';
+
+const PROBE_TIMEOUT_MS = 800;
+const PROBE_BATCH_SIZE = 8;
+
+type AddressDiscovery = Pick<Discovery, 'getSnapshot' | 'probeEndpoint'>;
+
+interface AddressRequest {
+  profile: ProfileSettings;
+  /** The controller that gets the address. */
+  mac: string;
+  activeNetwork: NetworkConfig;
+  records: readonly HistoryRecord[];
+}
+
+export type AddressProposal =
+  /** `isProbed` is false if no probe could reach the address, so that a device may have it. */
+  | { status: 'proposed'; address: string; isProbed: boolean }
+  /** `address` is the static address that the controller has now. */
+  | { status: 'kept'; address: string }
+  /** `dhcp`: the profile has no range. */
+  | { status: 'rangeFull' | 'dhcp' | 'canceled' };
+
+interface IntegerRange {
+  first: number;
+  last: number;
+}
+
+/** The profile's range without the network and the broadcast address. */
+function getUsableRange({ firstAddress, lastAddress, prefix }: StaticProfileNetwork): IntegerRange {
+  const hostRange = getHostRange({ ip: firstAddress, prefix });
+  return {
+    first: Math.max(hostRange.first, convertIpv4ToInteger(firstAddress)),
+    last: Math.min(hostRange.last, convertIpv4ToInteger(lastAddress)),
+  };
+}
+
+function getStaticAddressInRange({ mode, ip }: NetworkConfig, range: IntegerRange): string | null {
+  if (mode !== 'static' || ip === null || !isIpv4Address(ip)) {
+    return null;
+  }
+  const integer = convertIpv4ToInteger(ip);
+  return integer >= range.first && integer <= range.last ? ip : null;
+}
+
+/** After a run that is not verified, the controller may be at either address. */
+function listRecordAddresses({ status, oldAddress, newAddress }: HistoryRecord): (string | null)[] {
+  return status === 'verified' ? [newAddress] : [newAddress, oldAddress];
+}
+
+function collectReservedAddresses(
+  discovery: AddressDiscovery,
+  { profile, mac, records }: AddressRequest,
+  { gateway, dns }: StaticProfileNetwork,
+): Set<string | null> {
+  const { link, controllers } = discovery.getSnapshot();
+  const isOtherController = (controller: { mac: string }) => controller.mac !== mac;
+  return new Set([
+    'ip' in link ? link.ip : null,
+    gateway,
+    ...dns,
+    profile.server.host,
+    ...profile.time.ntpServers,
+    ...controllers.filter(isOtherController).map((controller) => controller.ipv4),
+    ...listCurrentRecords(records).filter(isOtherController).flatMap(listRecordAddresses),
+  ]);
+}
+
+/** Lazy, because a range can hold millions of addresses. */
+function* generateCandidateBatches(
+  preferredAddresses: string[],
+  range: IntegerRange,
+  reservedAddresses: ReadonlySet<string | null>,
+): Generator<string[]> {
+  let batch = preferredAddresses.filter((address) => !reservedAddresses.has(address));
+  for (let integer = range.first; integer <= range.last; integer += 1) {
+    const address = convertIntegerToIpv4(integer);
+    if (!reservedAddresses.has(address) && !preferredAddresses.includes(address)) {
+      batch.push(address);
+    }
+    if (batch.length >= PROBE_BATCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  yield batch;
+}
+
+/** Resolves with null if a device answers or refuses at `address`. */
+async function probeCandidate(
+  discovery: AddressDiscovery,
+  address: string,
+  signal: AbortSignal,
+): Promise<AddressProposal | null> {
+  const { link } = discovery.getSnapshot();
+  // Beyond the phone's subnet a router or firewall can refuse on behalf of every address.
+  if (!('ip' in link) || !isInSubnet(address, link)) {
+    return { status: 'proposed', address, isProbed: false };
+  }
+  const endpoint = { host: address, port: DEFAULT_SSH_PORT };
+  const { status } = await discovery.probeEndpoint(endpoint, PROBE_TIMEOUT_MS, signal);
+  return status === 'noAnswer' || status === 'blockedByVpn'
+    ? { status: 'proposed', address, isProbed: status === 'noAnswer' }
+    : null;
+}
+
+/** Prefers the controller's own address, then one that it had before, then the lowest free one. */
+export async function proposeAddress(
+  discovery: AddressDiscovery,
+  request: AddressRequest,
+  signal: AbortSignal,
+): Promise<AddressProposal> {
+  const { network } = request.profile;
+  if (network.mode === 'dhcp') {
+    return { status: 'dhcp' };
+  }
+  const range = getUsableRange(network);
+  const reservedAddresses = collectReservedAddresses(discovery, request, network);
+  const activeAddress = getStaticAddressInRange(request.activeNetwork, range);
+  if (activeAddress !== null && !reservedAddresses.has(activeAddress)) {
+    return { status: 'kept', address: activeAddress };
+  }
+
+  const previousAddresses = listCurrentRecords(request.records)
+    .filter((record) => record.mac === request.mac)
+    .flatMap((record) => getStaticAddressInRange(record.targetConfig.network, range) ?? [])
+    .slice(0, 1);
+  for (const batch of generateCandidateBatches(previousAddresses, range, reservedAddresses)) {
+    const proposals = await Promise.all(
+      batch.map((address) => probeCandidate(discovery, address, signal)),
+    );
+    // An aborted probe reports `noAnswer`, which would pass for a free address.
+    if (signal.aborted) {
+      return { status: 'canceled' };
+    }
+    const proposal = proposals.find((candidate) => candidate !== null);
+    if (proposal) {
+      return proposal;
+    }
+  }
+  return { status: 'rangeFull' };
+}
