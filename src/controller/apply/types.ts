@@ -34,7 +34,7 @@ export interface ApplyRequest {
   draft: ConfigDraft;
   /** The warnings of `parseConfigDraft` that the user confirmed. */
   confirmedWarnings: readonly { field: InputField; code: string }[];
-  /** Awaited once per attempt that is about to write. If it rejects, nothing is written. */
+  /** Awaited at the end of each Validate that leads to a write. If it rejects, nothing is written. */
   onBeforeWrite: (plannedWrite: PlannedWrite) => Promise<void>;
 }
 
@@ -95,7 +95,7 @@ export type ControllerState =
   | 'partlyApplied';
 
 /** What a later login must allow for. */
-interface AccessUncertainty {
+export interface AccessUncertainty {
   /** The addresses at which the controller is or may be, the likeliest first. */
   possibleHosts: readonly string[];
   /** True when it may also be at an address from DHCP that the app has not seen. */
@@ -159,7 +159,7 @@ export type ApplyOutcome =
 export interface ApplySnapshot {
   /** In order, each name at most once. `reconnect` is inserted when a lost connection requires it. */
   steps: readonly ApplyStep[];
-  /** Set while the run waits for the controller: in Reconnect, and in the Validate of a retry. */
+  /** Set while the run waits for the controller: in Reconnect, or in a Validate with no connection. */
   reconnect: ReconnectProgress | null;
   /** Null until an attempt ends, and again during a retry. */
   outcome: ApplyOutcome | null;

@@ -1,0 +1,34 @@
+import { POLL_TIMEOUT_MS, type BannerStatus } from './reconnectLogin';
+import { addAbortListener, waitUntilTime } from '../session/cancellation';
+
+/** For a connect that fails at once. OpenSSH penalizes a client that probes more often. */
+const MIN_POLL_INTERVAL_MS = 1_000;
+
+export interface HostPoller {
+  /** Replaces the pending connect, whose next SYN may be seconds away, with a new one. */
+  pollNow: () => void;
+  /** Resolves after `signal` has aborted and the last poll has ended. */
+  completion: Promise<void>;
+}
+
+/** Calls `pollHost` repeatedly, one call at a time, until `signal` aborts. */
+export function startHostPoller(
+  pollHost: (probeSignal: AbortSignal) => Promise<BannerStatus>,
+  signal: AbortSignal,
+): HostPoller {
+  let currentPoll = new AbortController();
+  const abortCurrentPoll = (): void => currentPoll.abort();
+  addAbortListener(signal, abortCurrentPoll);
+
+  async function pollUntilAborted(): Promise<void> {
+    while (!signal.aborted) {
+      currentPoll = new AbortController();
+      const startedAtMs = Date.now();
+      const bannerStatus = await pollHost(currentPoll.signal);
+      const intervalMs = bannerStatus === 'noAnswer' ? MIN_POLL_INTERVAL_MS : POLL_TIMEOUT_MS;
+      await waitUntilTime(startedAtMs + intervalMs, currentPoll.signal);
+    }
+  }
+
+  return { pollNow: abortCurrentPoll, completion: pollUntilAborted() };
+}

@@ -1,0 +1,45 @@
+import {
+  isDisablingSsh,
+  isReconnectRequired,
+  overrideSecurity,
+  type ConfigChange,
+} from './configChange';
+import type { RunState } from './runContext';
+import type { ApplyStepName } from './types';
+import { diffConfigs } from '../config/diffConfigs';
+import type { ControllerConfig } from '../config/types';
+
+export interface RunPlan {
+  /** Leaves SSH on: turning it off would prevent verification, so it is a second run. */
+  change: ConfigChange;
+  stepNames: ApplyStepName[];
+}
+
+/** Plans what is still needed to get from the session's active config to `requestedConfig`. */
+export function planRun(
+  { session, isWriteBackSent }: RunState,
+  requestedConfig: ControllerConfig,
+): RunPlan {
+  const previousConfig = session.activeConfig;
+  const { newPassword, sshEnabled } = requestedConfig.security;
+  const hasSecondRun = isDisablingSsh({ previousConfig, targetConfig: requestedConfig });
+  const targetConfig = overrideSecurity(requestedConfig, {
+    sshEnabled: sshEnabled || hasSecondRun,
+    newPassword: newPassword === session.password ? null : newPassword,
+  });
+  const change = { previousConfig, targetConfig };
+
+  const stepNames: ApplyStepName[] = ['validate'];
+  // After a write-back the target can be active and yet not stored, and a restart would undo it.
+  if (diffConfigs(previousConfig, targetConfig).length > 0 || isWriteBackSent) {
+    stepNames.push('write', 'activate');
+  }
+  if (isReconnectRequired(change)) {
+    stepNames.push('reconnect');
+  }
+  stepNames.push('verify');
+  if (hasSecondRun) {
+    stepNames.push('disableSsh');
+  }
+  return { change, stepNames };
+}

@@ -1,0 +1,36 @@
+import type { RunState } from './runContext';
+import { findConfigMismatches } from '../config/diffConfigs';
+import type { ControllerConfig } from '../config/types';
+import { waitUntilTime } from '../session/cancellation';
+import type { ControllerConnection } from '../session/types';
+
+const READ_INTERVAL_MS = 500;
+
+function isTargetConfig(config: ControllerConfig, { storedChange }: RunState): boolean {
+  return !storedChange || findConfigMismatches(config, storedChange.targetConfig).length === 0;
+}
+
+/**
+ * Reads the active config until it equals the target or the settle deadline has passed: a controller
+ * can report its old config for a moment after `doorctl apply`. If no such read succeeds, it closes
+ * `connection` and resolves with null.
+ */
+export async function readSettledConfig(
+  state: RunState,
+  connection: ControllerConnection,
+  signal: AbortSignal,
+): Promise<ControllerConfig | null> {
+  while (!signal.aborted) {
+    const isLastRead = Date.now() >= state.settleDeadlineMs;
+    const read = await connection.readConfig();
+    if (read.status === 'ok' && (isLastRead || isTargetConfig(read.value, state))) {
+      return read.value;
+    }
+    if (isLastRead || !connection.isOpen()) {
+      break;
+    }
+    await waitUntilTime(Date.now() + READ_INTERVAL_MS, signal);
+  }
+  connection.close();
+  return null;
+}
