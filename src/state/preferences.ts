@@ -1,0 +1,7 @@
+import { atomWithRefresh } from 'jotai/utils';
+
+import { servicesAtom } from './services';
+
+export const preferencesAtom = atomWithRefresh((get) =>
+  get(servicesAtom).preferences.getSnapshot(),
+);

@@ -1,0 +1,28 @@
+import { createStore } from 'jotai';
+
+import type { Services } from '@services/createServices';
+
+import { preferencesAtom } from './preferences';
+import { injectedServicesAtom } from './services';
+import {
+  defaultCredentialAtom,
+  discoveryAtom,
+  historyAtom,
+  profilesAtom,
+  trustedHostsAtom,
+} from './snapshots';
+
+export type AppStore = ReturnType<typeof createStore>;
+
+/** The store lives as long as `services`, so its listeners are never removed. */
+export function createAppStore(services: Services): AppStore {
+  const store = createStore();
+  store.set(injectedServicesAtom, services);
+  services.preferences.addSnapshotListener(() => store.set(preferencesAtom));
+  services.discovery.addSnapshotListener(() => store.set(discoveryAtom));
+  services.trustedHosts.addSnapshotListener(() => store.set(trustedHostsAtom));
+  services.defaultCredential.addSnapshotListener(() => store.set(defaultCredentialAtom));
+  services.profiles.addSnapshotListener(() => store.set(profilesAtom));
+  services.history.addSnapshotListener(() => store.set(historyAtom));
+  return store;
+}
