@@ -12,9 +12,12 @@ export interface AnnouncedIdentity {
 export interface DiscoveredController extends AnnouncedIdentity {
   ipv4: string | null;
   ipv6: string | null;
+  /** True if the last answer came from `ipv6`, as when `ipv4` is in another subnet. */
+  isIpv6Preferred?: boolean;
   port: number;
   source: 'mdns' | 'probe' | 'manual';
   lastSeenMs: number;
+  /** Unseen for 30 s, and a probe has failed since. */
   isStale: boolean;
 }
 

@@ -1,0 +1,22 @@
+import { stripMacSeparators } from '../network/mac';
+import { toSearchText } from '../network/text';
+
+interface NameAndMac {
+  name: string;
+  /** Normalized. */
+  mac: string;
+}
+
+/** Names ignore case, accents and the kind of separator. MACs ignore case and separators. */
+export function createNameOrMacMatcher(query: string): (candidate: NameAndMac) => boolean {
+  const nameQuery = toSearchText(query);
+  const macQuery = stripMacSeparators(query);
+  return ({ name, mac }) => mac.includes(macQuery) || toSearchText(name).includes(nameQuery);
+}
+
+export function filterControllers<Controller extends NameAndMac>(
+  controllers: readonly Controller[],
+  query: string,
+): Controller[] {
+  return controllers.filter(createNameOrMacMatcher(query));
+}

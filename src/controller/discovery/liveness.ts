@@ -1,0 +1,50 @@
+import pLimit from 'p-limit';
+
+import { MAX_CONCURRENT_PROBE_COUNT } from './probeScheduler';
+import { scanEndpoint, type ScanContext } from './scanContext';
+import { waitUntilTime } from '../session/cancellation';
+
+const LIVENESS_INTERVAL_MS = 10_000;
+const EXPIRY_INTERVAL_MS = 1000;
+const SEARCH_TIMEOUT_MS = 10_000;
+
+/** Probes the addresses of a listed controller in turn, until it answers at one. */
+export async function probeController(context: ScanContext, mac: string): Promise<void> {
+  const { controllerList } = context.store;
+  const startTimeMs = Date.now();
+  for (const endpoint of controllerList.listCandidateEndpoints(mac, context.link)) {
+    const result = await scanEndpoint(context, endpoint);
+    // A busy server hides its MAC, which is neither an answer nor a miss.
+    if (result === null || result.status === 'busy') {
+      return;
+    }
+    if (result.status === 'controller' && result.identity.mac === mac) {
+      return;
+    }
+  }
+  controllerList.recordMissedProbe(mac, startTimeMs);
+}
+
+export async function runLivenessLoop(context: ScanContext): Promise<void> {
+  const { signal, store } = context;
+  const limit = pLimit(MAX_CONCURRENT_PROBE_COUNT);
+  while (!signal.aborted) {
+    const nextRound = waitUntilTime(Date.now() + LIVENESS_INTERVAL_MS, signal);
+    await limit.map(store.controllerList.getControllers(), ({ mac }) =>
+      probeController(context, mac),
+    );
+    await nextRound;
+  }
+}
+
+/** Applies the timeouts: stale and removed controllers, and a search that has found none. */
+export async function runExpiryLoop({ link, signal, store }: ScanContext): Promise<void> {
+  const searchDeadlineMs = Date.now() + SEARCH_TIMEOUT_MS;
+  while (!signal.aborted) {
+    store.controllerList.expireControllers(link);
+    if (Date.now() >= searchDeadlineMs && store.controllerList.getControllers().length === 0) {
+      store.updateStatus({ hasSearchTimedOut: true });
+    }
+    await waitUntilTime(Date.now() + EXPIRY_INTERVAL_MS, signal);
+  }
+}
