@@ -129,16 +129,19 @@ export async function proposeAddress(
   }
   const range = getUsableRange(network);
   const reservedAddresses = collectReservedAddresses(discovery, request, network);
+  const recordedAddresses = listCurrentRecords(request.records)
+    .filter((record) => record.mac === request.mac)
+    .flatMap((record) => getStaticAddressInRange(record.targetConfig.network, range) ?? []);
   const activeAddress = getStaticAddressInRange(request.activeNetwork, range);
-  if (activeAddress !== null && !reservedAddresses.has(activeAddress)) {
+  if (
+    activeAddress !== null &&
+    (recordedAddresses.includes(activeAddress) || !reservedAddresses.has(activeAddress))
+  ) {
     return { status: 'kept', address: activeAddress };
   }
 
-  const previousAddresses = listCurrentRecords(request.records)
-    .filter((record) => record.mac === request.mac)
-    .flatMap((record) => getStaticAddressInRange(record.targetConfig.network, range) ?? [])
-    .slice(0, 1);
-  for (const batch of generateCandidateBatches(previousAddresses, range, reservedAddresses)) {
+  const preferredAddresses = recordedAddresses.slice(0, 1);
+  for (const batch of generateCandidateBatches(preferredAddresses, range, reservedAddresses)) {
     const proposals = await Promise.all(
       batch.map((address) => probeCandidate(discovery, address, signal)),
     );

@@ -69,12 +69,6 @@ export function createStoredCollection<Item>(
     return unreadableKeys;
   }
 
-  async function removeKeys(keys: readonly string[]): Promise<void> {
-    if (keys.length > 0) {
-      await storage.multiRemove(keys);
-    }
-  }
-
   return {
     source,
     getLoadedItems,
@@ -86,7 +80,7 @@ export function createStoredCollection<Item>(
       ),
     removeUnreadableData: () =>
       runExclusively(async () => {
-        await removeKeys(await loadItems());
+        await storage.multiRemove(await loadItems());
         isLoaded = true;
       }),
     updateItem: (id, computeItem) =>
@@ -108,7 +102,7 @@ export function createStoredCollection<Item>(
     removeItems: (shouldRemove) =>
       runExclusively(async () => {
         const items = getLoadedItems();
-        await removeKeys(items.filter(shouldRemove).map(getKey));
+        await storage.multiRemove(items.filter(shouldRemove).map(getKey));
         publishSnapshot(items.filter((item) => !shouldRemove(item)));
       }),
   };

@@ -1,3 +1,5 @@
+import type { Diagnostics } from '../diagnostics';
+
 const STORE_NAMES = [
   'preferences',
   'trustedHosts',
@@ -26,6 +28,7 @@ export interface StoredData {
 export function createStoredData(
   stores: Record<StoreName, LoadableStore>,
   deleteUnreferencedPasswords: () => Promise<void>,
+  diagnostics: Diagnostics,
 ): StoredData {
   return {
     async loadStoredData() {
@@ -33,6 +36,9 @@ export function createStoredData(
         STORE_NAMES.map((name) => stores[name].loadData()),
       );
       await deleteUnreferencedPasswords();
+      if (isReadableByIndex.includes(false)) {
+        diagnostics.reportEvent('storageUnreadable');
+      }
       return STORE_NAMES.filter((_name, index) => !isReadableByIndex[index]);
     },
     async resetUnreadableData() {
