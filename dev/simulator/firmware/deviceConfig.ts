@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { isInSubnet, offsetAddress, type InterfaceAddress } from '../subnet';
 
