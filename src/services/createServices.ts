@@ -1,9 +1,8 @@
 import { createDiscovery } from '@controller/discovery/createDiscovery';
 import type { Discovery } from '@controller/discovery/types';
 import { createControllerLink } from '@controller/session/controllerLink';
-import { computeFingerprint } from '@controller/session/hostKeyTrust';
 import type { ControllerLink } from '@controller/session/types';
-import type { HostKey, WiredNetwork } from '@controller/transports';
+import type { WiredNetwork } from '@controller/transports';
 
 import type { Adapters, BuildInfo } from './adapters';
 import {
@@ -38,7 +37,7 @@ export interface Services {
   controllerLink: ControllerLink;
   discovery: Discovery;
   wiredNetwork: WiredNetwork;
-  computeFingerprint: (hostKey: HostKey) => Promise<string>;
+  computeSha256: Adapters['computeSha256'];
   buildInfo: BuildInfo;
   /** Without a screen lock no password is stored or read. Shows no prompt. */
   hasScreenLock: () => Promise<boolean>;
@@ -75,7 +74,7 @@ export function createServices(adapters: Adapters): Services {
     controllerLink: createControllerLink(adapters.sshClient),
     discovery: createDiscovery(adapters),
     wiredNetwork: adapters.wiredNetwork,
-    computeFingerprint: (hostKey) => computeFingerprint(hostKey, adapters.computeSha256),
+    computeSha256: adapters.computeSha256,
     buildInfo,
     hasScreenLock: () => adapters.deviceAuthentication.hasScreenLock(),
     storedData: createStoredData(stores, vault.deleteUnreferencedPasswords, diagnostics),

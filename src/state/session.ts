@@ -1,0 +1,57 @@
+import { atom } from 'jotai';
+
+import type { ControllerConfig } from '@controller/config/types';
+import type {
+  ConnectionParameters,
+  ControllerConnection,
+  ControllerIdentity,
+} from '@controller/session/types';
+import type { Endpoint } from '@controller/transports';
+
+interface SessionBase {
+  identity: ControllerIdentity;
+  endpoint: Endpoint;
+  /** The config last read from the controller. Null until the first read succeeds. */
+  activeConfig: ControllerConfig | null;
+}
+
+/** Kept in memory only, for reconnecting. */
+export type SessionCredentials = Pick<ConnectionParameters, 'hostKey' | 'username' | 'password'>;
+
+export interface ConnectedSession extends SessionBase {
+  status: 'connected';
+  credentials: SessionCredentials;
+  connection: ControllerConnection;
+}
+
+/** The apply run holds the connection and the credentials. */
+interface ApplyingSession extends SessionBase {
+  status: 'applying';
+}
+
+export interface LostSession extends SessionBase {
+  status: 'lost';
+  credentials: SessionCredentials;
+}
+
+/** The password has been discarded, so the user must log in again. */
+interface ExpiredSession extends SessionBase {
+  status: 'expired';
+}
+
+export type Session = ConnectedSession | ApplyingSession | LostSession | ExpiredSession;
+
+/** Written only by the actions in this directory. */
+export const sessionAtom = atom<Session | null>(null);
+
+export const connectionAtom = atom((get) => {
+  const session = get(sessionAtom);
+  return session?.status === 'connected' ? session.connection : null;
+});
+
+export const activeConfigAtom = atom((get) => get(sessionAtom)?.activeConfig ?? null);
+
+/** Leaves out the connection and the credentials. */
+export function toSessionBase({ identity, endpoint, activeConfig }: Session): SessionBase {
+  return { identity, endpoint, activeConfig };
+}
