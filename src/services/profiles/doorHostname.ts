@@ -19,12 +19,22 @@ export function parseHostnamePrefix(input: string): ParseResult<string> {
   return shortestHostname.isValid ? acceptInput(prefix) : shortestHostname;
 }
 
+/** `door-12` and `door12` have the prefix `door`, but `doorway` does not, nor does `b12` have `b1`. */
+function removeTypedPrefix(slug: string, hostnamePrefix: string): string {
+  const remainder = slug.startsWith(hostnamePrefix) ? slug.slice(hostnamePrefix.length) : '';
+  if (remainder.startsWith('-')) {
+    return remainder.slice(1);
+  }
+  return /^\d/.test(remainder) && /\D$/.test(hostnamePrefix) ? remainder : slug;
+}
+
 /** With the prefix `hq`, both `Hal 2 Oost` and `HQ hal 2 oost` give `hq-hal-2-oost`. */
 export function createDoorHostname(hostnamePrefix: string, doorName: string): ParseResult<string> {
   const slug = createSlug(doorName);
-  const needsPrefix =
-    slug !== '' && hostnamePrefix !== '' && !slug.startsWith(`${hostnamePrefix}-`);
-  return parseHostname(needsPrefix ? `${hostnamePrefix}-${slug}` : slug);
+  if (slug === '' || hostnamePrefix === '') {
+    return parseHostname(slug);
+  }
+  return parseHostname(`${hostnamePrefix}-${removeTypedPrefix(slug, hostnamePrefix)}`);
 }
 
 interface KnownControllers {
