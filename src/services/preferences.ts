@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { SnapshotSource } from '@controller/snapshotSource';
+
 import type { StoredValue, StoredValueDefinition } from './storage/storedValue';
 
 const preferencesSchema = z.object({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { HostKeyFingerprint } from '@controller/session/types';
-
 import type { SnapshotSource } from '@controller/snapshotSource';
+
 import type { CollectionDefinition, StoredCollection } from './storage/storedCollection';
 
 const trustedHostSchema = z.object({

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import type { SnapshotSource } from '@controller/snapshotSource';
+
 import { passwordReferenceSchema } from './passwordReference';
 import type { PasswordVault, ReadPasswordResult, StorePasswordResult } from './passwordVault';
-import type { SnapshotSource } from '@controller/snapshotSource';
 import type { StoredValue, StoredValueDefinition } from '../storage/storedValue';
 
 const defaultCredentialSchema = z.object({

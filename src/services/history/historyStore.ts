@@ -1,5 +1,6 @@
 import type { PlannedWrite } from '@controller/apply/types';
 import type { ControllerIdentity } from '@controller/session/types';
+import type { SnapshotSource } from '@controller/snapshotSource';
 import type { Endpoint } from '@controller/transports';
 
 import type { HistoryRecord, HistoryStatus } from './historyRecord';
@@ -8,7 +9,6 @@ import {
   type PasswordState,
   type PasswordAssignment,
 } from '../credentials/passwordAssignments';
-import type { SnapshotSource } from '@controller/snapshotSource';
 import type { StoredCollection } from '../storage/storedCollection';
 
 export interface ProfileUsage {

@@ -1,8 +1,9 @@
+import type { SnapshotSource } from '@controller/snapshotSource';
+
 import type { ProfileSettings, SiteProfile } from './siteProfile';
 import type { PasswordAssignment } from '../credentials/passwordAssignments';
 import type { PasswordReference } from '../credentials/passwordReference';
 import type { PasswordVault, ReadPasswordResult } from '../credentials/passwordVault';
-import type { SnapshotSource } from '@controller/snapshotSource';
 import type { StoredCollection } from '../storage/storedCollection';
 
 interface ProfileChanges {

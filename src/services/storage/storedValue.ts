@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 
-import type { KeyValueStorage } from '../adapters';
 import { createSnapshotPublisher, type SnapshotSource } from '@controller/snapshotSource';
+
+import type { KeyValueStorage } from '../adapters';
 import type { LoadableStore } from './storedData';
 import { readValue, writeValue, type VersionedFormat } from './versionedFormat';
 

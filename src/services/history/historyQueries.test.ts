@@ -1,0 +1,31 @@
+import { createHistoryRecord } from '@test/fixtures/history';
+
+import { indexLatestRecordsByMac, listUnresolvedRecords } from './historyQueries';
+
+const VERIFIED = createHistoryRecord({ status: 'verified' });
+const NOT_VERIFIED = createHistoryRecord({ status: 'notVerified' });
+const FAILED = createHistoryRecord({ status: 'failed' });
+
+describe('listUnresolvedRecords', () => {
+  it.each([
+    ['an earlier verified run', [NOT_VERIFIED, VERIFIED]],
+    ['a later failed run', [FAILED, NOT_VERIFIED]],
+    ['a later run of another controller', [{ ...VERIFIED, mac: '024C5710B207' }, NOT_VERIFIED]],
+  ])('lists an unverified run despite %s', (_title, records) => {
+    expect(listUnresolvedRecords(records)).toEqual([NOT_VERIFIED]);
+  });
+
+  it('omits a run that a later verified run supersedes', () => {
+    expect(listUnresolvedRecords([VERIFIED, NOT_VERIFIED])).toEqual([]);
+  });
+});
+
+describe('indexLatestRecordsByMac', () => {
+  it('takes the newest record of a controller', () => {
+    expect(indexLatestRecordsByMac([NOT_VERIFIED, VERIFIED]).get(VERIFIED.mac)).toBe(NOT_VERIFIED);
+  });
+
+  it('skips a failed run', () => {
+    expect(indexLatestRecordsByMac([FAILED, VERIFIED]).get(VERIFIED.mac)).toBe(VERIFIED);
+  });
+});
