@@ -44,10 +44,12 @@ module.exports = {
       ...commonOptions,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src/controller,src/services,dev,plugins,scripts}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{src/controller,src/services,src/state,dev,plugins,scripts}/**/*.test.ts',
+      ],
     },
     createPlatformProject('android', [
-      '<rootDir>/src/{features,native,shared,shell,state}/**/*.test.{ts,tsx}',
+      '<rootDir>/src/{features,native,shared,shell}/**/*.test.{ts,tsx}',
       ACCEPTANCE_TESTS,
     ]),
     createPlatformProject('ios', [ACCEPTANCE_TESTS]),

@@ -1,0 +1,136 @@
+import { NEW_PASSWORD } from '@dev/simulator/credentials';
+import { createSessionStore } from '@test/createSessionStore';
+
+import {
+  applySnapshotAtom,
+  hasRecordUpdateFailedAtom,
+  leaveApplyAtom,
+  retryApplyAtom,
+  startApplyAtom,
+} from './apply';
+import { configDraftAtom, updateDraftAtom } from './configDraft';
+import { sessionAtom } from './session';
+import { historyAtom } from './snapshots';
+
+const SERVER_DRAFT = { 'server.port': '8443' };
+const ADDRESS_DRAFT = { 'network.ip': '10.20.4.60' };
+const PASSWORD_DRAFT = {
+  'security.newPassword': NEW_PASSWORD,
+  'security.passwordConfirmation': NEW_PASSWORD,
+};
+const MAX_RUN_DURATION_MS = 180_000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function applyDraft(store, draft, confirmedWarnings = []) {
+  store.set(updateDraftAtom, draft);
+  void store.set(startApplyAtom, confirmedWarnings);
+  await jest.advanceTimersByTimeAsync(MAX_RUN_DURATION_MS);
+}
+
+it('starts no second run on a second call', async () => {
+  const { site, store } = await createSessionStore();
+  store.set(updateDraftAtom, SERVER_DRAFT);
+
+  await Promise.all([store.set(startApplyAtom, []), store.set(startApplyAtom, [])]);
+
+  expect(site.traffic.uploads).toHaveLength(1);
+});
+
+it('returns a session that is connected at the new address', async () => {
+  const { store } = await createSessionStore();
+  await applyDraft(store, ADDRESS_DRAFT);
+
+  store.set(leaveApplyAtom);
+
+  expect(store.get(sessionAtom)).toMatchObject({
+    status: 'connected',
+    endpoint: { host: '10.20.4.60' },
+  });
+});
+
+describe('the draft', () => {
+  it('is discarded after a verified run', async () => {
+    const { store } = await createSessionStore();
+
+    await applyDraft(store, SERVER_DRAFT);
+
+    expect(store.get(configDraftAtom)).toEqual({});
+  });
+
+  it('is kept after a failed run', async () => {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('upload');
+
+    await applyDraft(store, PASSWORD_DRAFT);
+    store.set(leaveApplyAtom);
+
+    expect(store.get(configDraftAtom)).toEqual(PASSWORD_DRAFT);
+  });
+
+  it('keeps SSH off when only the second run failed', async () => {
+    const { site, store } = await createSessionStore();
+    site.injectFault({ kind: 'error', callKind: 'apply', callIndex: 1 });
+
+    await applyDraft(store, { ...SERVER_DRAFT, 'security.sshEnabled': false }, [
+      { field: 'security.sshEnabled', code: 'sshDisabled' },
+    ]);
+
+    expect(store.get(configDraftAtom)).toEqual({ 'security.sshEnabled': false });
+  });
+
+  it('loses a password that a partly applied run has set', async () => {
+    const { site, store } = await createSessionStore();
+    site.injectFault({ kind: 'ignoredField', field: 'server.port' });
+
+    await applyDraft(store, { ...SERVER_DRAFT, ...PASSWORD_DRAFT });
+    store.set(leaveApplyAtom);
+
+    expect(store.get(configDraftAtom)).toEqual(SERVER_DRAFT);
+  });
+});
+
+describe('the history', () => {
+  it('gets a verified record with both addresses', async () => {
+    const { store } = await createSessionStore();
+
+    await applyDraft(store, ADDRESS_DRAFT);
+
+    expect(store.get(historyAtom)).toMatchObject([
+      { status: 'verified', oldAddress: '10.20.4.50', newAddress: '10.20.4.60' },
+    ]);
+  });
+
+  it('gets one record for each write', async () => {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('upload');
+    await applyDraft(store, SERVER_DRAFT);
+
+    await store.set(retryApplyAtom);
+
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'verified' }, { status: 'failed' }]);
+  });
+
+  it('has a failed run as not verified when a restart may still activate it', async () => {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('apply');
+    site.injectFault({ kind: 'error', callKind: 'upload', callIndex: 1 });
+
+    await applyDraft(store, ADDRESS_DRAFT);
+
+    expect(store.get(applySnapshotAtom).outcome.controllerState).toBe('mayApplyAtRestart');
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
+  });
+
+  it('reports an outcome that it could not store', async () => {
+    const { services, store } = await createSessionStore();
+    jest
+      .spyOn(services.history, 'recordRunOutcome')
+      .mockRejectedValue(new Error('storage is full'));
+
+    await applyDraft(store, SERVER_DRAFT);
+
+    expect(store.get(hasRecordUpdateFailedAtom)).toBe(true);
+  });
+});
