@@ -1,5 +1,5 @@
 import { runActivateStep } from './activateStep';
-import { isReconnectRequired, type ConfigChange } from './configChange';
+import { hasAddressingChange, isReconnectRequired, type ConfigChange } from './configChange';
 import { failAttempt } from './failAttempt';
 import { readSettledConfig } from './readSettledConfig';
 import { runReconnectStep } from './reconnectStep';
@@ -56,9 +56,12 @@ export async function applyChange(
   if (lateReply.status === 'rejected') {
     return failActivation(context, lateReply.reason);
   }
-  if (reconnect.status === 'notVerified') {
-    connection.close();
-    return reconnect;
+  if (reconnect.status === 'connected') {
+    return runVerifyStep(context, change);
   }
-  return runVerifyStep(context, change);
+  // When no password works, the original connection is the only way left to set another one.
+  if (reconnect.reason !== 'passwordRejected' || hasAddressingChange(change)) {
+    connection.close();
+  }
+  return reconnect;
 }

@@ -20,7 +20,6 @@ async function applyDraft(context: RunContext): Promise<ApplyOutcome> {
 }
 
 async function checkStoredChange(context: RunContext, change: ConfigChange): Promise<ApplyOutcome> {
-  context.state.session.connection?.close();
   const reconnect = await runReconnectStep(context);
   return reconnect.status === 'connected' ? runVerifyStep(context, change) : reconnect;
 }

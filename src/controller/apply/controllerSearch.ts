@@ -3,6 +3,7 @@ import { startHostPoller, type HostPoller } from './hostPoller';
 import { createReconnectLogin, type BannerStatus } from './reconnectLogin';
 import { reopenSession } from './reopenSession';
 import type { RunContext } from './runContext';
+import { getControllerEndpoint } from '../discovery/getControllerEndpoint';
 import { addAbortListener } from '../session/cancellation';
 
 /** Announcements are unauthenticated, and each polled address occupies one of the shared probes. */
@@ -54,7 +55,7 @@ export function startControllerSearch(
       state.session.connection?.close();
       state.session = result.session;
       onEnd('connected');
-    } else if (login.isRejectionLimitReached()) {
+    } else if (login.getRemainingRejectionCount() === 0) {
       onEnd('passwordRejected');
     }
     return bannerStatus;
@@ -69,8 +70,10 @@ export function startControllerSearch(
   }
 
   function findDiscoveredHost(): string | null {
-    const listing = discovery.getSnapshot().controllers.find((entry) => entry.mac === mac);
-    return listing?.ipv4 ?? listing?.ipv6 ?? null;
+    const { controllers, link } = discovery.getSnapshot();
+    const controller = controllers.find((candidate) => candidate.mac === mac);
+    const endpoint = controller && getControllerEndpoint(controller, link);
+    return endpoint?.host ?? null;
   }
 
   let discoveredHost = findDiscoveredHost();

@@ -1,6 +1,6 @@
 import type { RunContext } from './runContext';
 import { addAbortListener, raceWithAbort } from '../session/cancellation';
-import type { ConnectResult } from '../session/types';
+import type { ConnectResult, ControllerConnection } from '../session/types';
 import type { Endpoint } from '../transports';
 
 export const POLL_TIMEOUT_MS = 3_000;
@@ -15,7 +15,7 @@ export interface ReconnectLogin {
   /** Resolves with `canceled`, and sends nothing, if a rejection could exceed the limit. */
   tryPassword: (endpoint: Endpoint, password: string) => Promise<ConnectResult>;
   hasSucceeded: () => boolean;
-  isRejectionLimitReached: () => boolean;
+  getRemainingRejectionCount: () => number;
 }
 
 /** When `signal` aborts, every connection opened here is closed, unless the session has taken it. */
@@ -28,9 +28,18 @@ export function createReconnectLogin(
   let pendingLoginCount = 0;
   let hasSucceeded = false;
 
+  function closeOnAbort(connection: ControllerConnection): void {
+    const abortSubscription = addAbortListener(signal, () => {
+      if (state.session.connection !== connection) {
+        connection.close();
+      }
+    });
+    connection.addCloseListener(() => abortSubscription.remove());
+  }
+
   return {
     hasSucceeded: () => hasSucceeded,
-    isRejectionLimitReached: () => rejectionCount >= MAX_REJECTION_COUNT,
+    getRemainingRejectionCount: () => MAX_REJECTION_COUNT - rejectionCount,
 
     async checkBanner(endpoint, probeSignal) {
       const pendingProbe = discovery.probeEndpoint(endpoint, POLL_TIMEOUT_MS, probeSignal);
@@ -62,11 +71,7 @@ export function createReconnectLogin(
         if (!signal.aborted) {
           state.session = { ...state.session, endpoint, password };
         }
-        addAbortListener(signal, () => {
-          if (state.session.connection !== login.connection) {
-            login.connection.close();
-          }
-        });
+        closeOnAbort(login.connection);
       }
       return login;
     },

@@ -14,7 +14,7 @@ export type ReopenResult =
 /** Logs in at `endpoint` with the new password, else the old one, and reads the settled config. */
 export async function reopenSession(
   state: RunState,
-  { checkBanner, tryPassword }: ReconnectLogin,
+  { checkBanner, tryPassword, getRemainingRejectionCount }: ReconnectLogin,
   endpoint: Endpoint,
   signal: AbortSignal,
 ): Promise<ReopenResult> {
@@ -36,11 +36,13 @@ export async function reopenSession(
   }
 
   /**
-   * Only a rejection after the settle deadline proves that the password did not change. Two more
-   * rejections are allowed: one for a controller that is a little slow, one for that proof.
+   * Only a rejection after the settle deadline proves that the password did not change, so the last
+   * allowed one is reserved for then. An earlier retry serves a controller that is a little slow.
    */
   async function retryNewPassword(): Promise<ConnectResult> {
-    for (const retryAtMs of [Date.now() + PASSWORD_RETRY_DELAY_MS, state.settleDeadlineMs]) {
+    const earlyRetryTimesMs =
+      getRemainingRejectionCount() > 1 ? [Date.now() + PASSWORD_RETRY_DELAY_MS] : [];
+    for (const retryAtMs of [...earlyRetryTimesMs, state.settleDeadlineMs]) {
       if (newPasswordTriedAtMs >= state.settleDeadlineMs) {
         break;
       }
