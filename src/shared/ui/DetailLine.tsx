@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createStyles } from '../theme/createStyles';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS } from '../theme/tokens';
 
 const DOT_SIZE = 3;
-const SEPARATOR_WIDTH = DOT_SIZE + 2 * SPACING.sm;
+const DOT_MARGIN = 5;
+const SEPARATOR_WIDTH = DOT_SIZE + 2 * DOT_MARGIN;
 
 /** Monospaced values with dots between them. It wraps between values, with no dot at a break. */
 export function DetailLine({ details }: { details: readonly string[] }): ReactNode {
@@ -36,7 +37,7 @@ const useStyles = createStyles(({ colors }) => ({
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
-    marginHorizontal: SPACING.sm,
+    marginHorizontal: DOT_MARGIN,
     borderRadius: RADIUS.full,
     backgroundColor: colors.captionText,
   },

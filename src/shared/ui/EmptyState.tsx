@@ -27,7 +27,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <View style={styles.centered}>{graphic}</View>
+      {graphic !== null && <View style={styles.centered}>{graphic}</View>}
       <View style={styles.centered}>
         <Text role="heading" variant={titleVariant} align="center" style={styles.title}>
           {title}

@@ -11,6 +11,14 @@ import { RADIUS, SIZE } from '../theme/tokens';
 import { FONT_FAMILY } from '../theme/typography';
 import { useHasLargeText } from '../theme/useHasLargeText';
 
+declare module '@react-native-segmented-control/segmented-control' {
+  // The library documents these props, but its type declarations omit them.
+  interface SegmentedControlProps {
+    testIDS?: string[];
+    accessibilityHintSeperator?: string;
+  }
+}
+
 // The font file has one weight. With the library's default bold, Android uses the system font.
 const SEGMENT_FONT = {
   fontFamily: FONT_FAMILY.semibold,

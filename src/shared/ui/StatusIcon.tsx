@@ -6,7 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { RADIUS, type Tone, TONE_COLORS } from '../theme/tokens';
 
 interface StatusIconProps {
-  /** A glyph with no circle of its own, such as `checkmark`, `close`, `alert` or `help`. */
+  /** A glyph with no circle of its own, such as `checkmark-sharp`, `close`, `alert` or `help`. */
   icon: IconName;
   tone: Tone;
 }

@@ -1,4 +1,28 @@
 import type { guide as english } from '../en/guide';
 import type { Translation } from '../types';
 
-export const guide: Translation<typeof english> = {};
+export const guide: Translation<typeof english> = {
+  title: 'Installatiehulp',
+  progress: 'Stap %{step} van %{stepCount}',
+  next: 'Volgende',
+  start: 'Starten',
+  saveFailed: 'Latchwire kan niets opslaan. Maak opslagruimte vrij en probeer het opnieuw.',
+  power: {
+    title: 'Zet de controller aan',
+    message: 'Wacht tot de led continu groen brandt. Dan kun je hem instellen.',
+  },
+  cable: {
+    title: 'Sluit je telefoon aan',
+    message: 'Gebruik de USB-C-ethernetadapter en een netwerkkabel. Dat kan op twee manieren.',
+    siteNetwork: 'Netwerk op locatie',
+    siteNetworkHint: 'Gebruik een poort in hetzelfde netwerk als de controller.',
+    tethering: 'Tethering',
+    tetheringHint: 'Steek de kabel direct in de controller en zet ethernet-tethering aan.',
+    direct: 'Directe kabel',
+    directHint: 'Steek de kabel direct in de controller. Een adres krijgen kan een minuut duren.',
+  },
+  find: {
+    title: 'Laat de app zoeken',
+    message: 'De controller staat binnen enkele seconden in de lijst. Tik erop om in te loggen.',
+  },
+};

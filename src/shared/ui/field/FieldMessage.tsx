@@ -23,7 +23,7 @@ export function FieldMessage({ message, tone = 'neutral' }: FieldMessageProps): 
   return (
     <View accessible role={isAlert ? 'alert' : undefined} style={styles.line}>
       {isAlert && (
-        <Icon name={tone === 'danger' ? 'alert-circle' : 'warning'} color={color} size={16} />
+        <Icon name={tone === 'danger' ? 'alert-circle' : 'warning'} color={color} size={17} />
       )}
       <Text variant="caption" color={color} style={styles.text}>
         {message}

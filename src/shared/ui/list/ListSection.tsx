@@ -53,7 +53,7 @@ export function SectionFooter({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  padded: { padding: SPACING.sm },
+  padded: { padding: SPACING.xs },
   header: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { ListCell } from './ListCell';
 import { Row } from './Row';
@@ -9,12 +9,12 @@ import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { useMotion } from '../../theme/useMotion';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 interface SkeletonRowsProps {
   rowCount?: number;
