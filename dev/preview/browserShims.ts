@@ -1,0 +1,39 @@
+/** Supplies the React Native APIs that the app and its libraries call and react-native-web lacks. */
+import { Animated, Appearance, BackHandler, TextInput } from 'react-native';
+
+// The bottom sheet identifies its text inputs through these two.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:focus'),
+});
+Object.assign(HTMLInputElement.prototype, {
+  getScrollableNode() {
+    return this;
+  },
+});
+
+// A page has no system dialogs or keyboard to give the app's color scheme to.
+Object.assign(Appearance, { setColorScheme: () => undefined });
+
+// A browser has no native animation driver, and the segmented control asks for it.
+const createTiming = Animated.timing;
+const createScriptedTiming: typeof createTiming = (value, config) =>
+  createTiming(value, { ...config, useNativeDriver: false });
+Object.assign(Animated, { timing: createScriptedTiming });
+
+// The Escape key stands in for Android's back button. The newest listener runs first.
+let backListeners: (() => boolean | null | undefined)[] = [];
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, listener: (typeof backListeners)[number]) {
+    backListeners = [listener, ...backListeners];
+    return {
+      remove() {
+        backListeners = backListeners.filter((candidate) => candidate !== listener);
+      },
+    };
+  },
+});
+window.addEventListener('keyup', ({ key }) => {
+  if (key === 'Escape') {
+    backListeners.some((listener) => listener());
+  }
+});
