@@ -1,7 +1,7 @@
 import type { ControllerAddress } from './getControllerEndpoint';
 import { probeController } from './liveness';
 import type { ScanContext } from './scanContext';
-import { parsePort } from '../network/hostInput';
+import { parseHost, parsePort } from '../network/hostInput';
 import { parseIpv4 } from '../network/ipv4Input';
 import { parseIpv6Literal } from '../network/ipv6';
 import { isInSubnet, type Subnet } from '../network/subnet';
@@ -15,7 +15,9 @@ const SECOND_QUERY_DELAY_MS = 1000;
 /** A record can also hold addresses learned over Wi-Fi, so those that the cable reaches come first. */
 function selectAddress({ addresses, port }: MdnsService, subnet: Subnet): ControllerAddress | null {
   const ipv4Addresses = addresses.flatMap((address) => parseIpv4(address).value ?? []);
-  const ipv6Literals = addresses.flatMap((address) => parseIpv6Literal(address) ?? []);
+  const ipv6Literals = addresses
+    .flatMap((address) => parseIpv6Literal(address) ?? [])
+    .filter(({ address }) => parseHost(address).isValid);
   const ipv4 = ipv4Addresses.find((address) => isInSubnet(address, subnet)) ?? ipv4Addresses[0];
   const ipv6 = ipv6Literals.find(({ range }) => range === 'linkLocal') ?? ipv6Literals[0];
   if ((ipv4 === undefined && ipv6 === undefined) || !parsePort(String(port)).isValid) {

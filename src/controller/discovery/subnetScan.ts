@@ -64,13 +64,12 @@ async function waitForNextScan(
   { signal, store }: ScanContext,
   rescanTimeMs: number,
 ): Promise<void> {
-  do {
-    await waitUntilTime(Date.now() + EMPTY_LIST_CHECK_INTERVAL_MS, signal);
-  } while (
-    !signal.aborted &&
-    Date.now() < rescanTimeMs &&
-    store.controllerList.getControllers().length > 0
-  );
+  while (!signal.aborted && Date.now() < rescanTimeMs) {
+    await waitUntilTime(Math.min(rescanTimeMs, Date.now() + EMPTY_LIST_CHECK_INTERVAL_MS), signal);
+    if (store.controllerList.getControllers().length === 0) {
+      return;
+    }
+  }
 }
 
 export async function runSubnetScanLoop(context: ScanContext): Promise<void> {

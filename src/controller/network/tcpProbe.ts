@@ -69,7 +69,11 @@ export function createTcpProbe(
       if (signal.aborted) {
         return { status: 'noAnswer' };
       }
-      return readVersionLine(connectSocket(endpoint, timeoutMs), timeoutMs, signal);
+      try {
+        return await readVersionLine(connectSocket(endpoint, timeoutMs), timeoutMs, signal);
+      } catch (error) {
+        return { status: classifySocketError(error) };
+      }
     },
   };
 }

@@ -12,10 +12,10 @@ export function isDecimal(text: string): boolean {
 
 /** Lowercase words without diacritics, so that `sao paulo` matches `São_Paulo`. */
 export function toSearchText(input: string): string {
-  return normalizeText(input)
+  return input
+    .normalize('NFKD')
+    .replace(/[\p{Cf}\u0300-\u036f]/gu, '')
     .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
     .replace(/[\s_/-]+/g, ' ')
     .trim();
 }
