@@ -1,14 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { openSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { STATE_DIRECTORY } from './isolatedHost';
+import { waitUntil } from '../testbed/waitUntil';
 
 const SSHD_PATH = '/usr/sbin/sshd';
 const PORTS = { openSsh: 2201, dropbear: 2202, noCommonAlgorithm: 2203, closed: 2204 };
-const START_TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 50;
 
 function isListening(port: number): boolean {
   return execFileSync('ss', ['-Hltn', `sport = :${port}`]).length > 0;
@@ -18,16 +16,9 @@ function isListening(port: number): boolean {
 async function startServer(command: string, args: string[], port: number): Promise<string> {
   const logPath = path.join(STATE_DIRECTORY, `${port}.log`);
   spawn(command, args, { stdio: ['ignore', 'ignore', openSync(logPath, 'a')] }).unref();
-
-  const deadlineMs = Date.now() + START_TIMEOUT_MS;
-  while (!isListening(port)) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(
-        `${command} did not listen on port ${port}: ${readFileSync(logPath, 'utf8')}`,
-      );
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
+  await waitUntil(() => isListening(port)).catch(() => {
+    throw new Error(`${command} did not listen on port ${port}: ${readFileSync(logPath, 'utf8')}`);
+  });
   return logPath;
 }
 
