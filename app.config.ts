@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -19,16 +20,17 @@ const IOS_PERMISSION_TEXTS = {
   },
 };
 
-/** JSch loads its algorithms by class name, and refers to optional libraries that the app lacks. */
-const R8_RULES = `
--keep class com.jcraft.jsch.** { *; }
--dontwarn com.sun.jna.**
--dontwarn javax.naming.**
--dontwarn org.apache.logging.log4j.**
--dontwarn org.ietf.jgss.**
--dontwarn org.newsclub.net.unix.**
--dontwarn org.slf4j.**
-`;
+/** The default of 6 MB holds only about 4,000 history records. */
+const withLargerAsyncStorage: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    const { modResults } = gradleConfig;
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modResults,
+      'AsyncStorage_db_size_in_MB',
+      '50',
+    );
+    return gradleConfig;
+  });
 
 function readDiagnosticsEndpoint(): string | undefined {
   const endpoint = process.env.LATCHWIRE_DIAGNOSTICS_ENDPOINT?.trim();
@@ -57,6 +59,15 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Android 17 requires this one. The modules and libraries declare the others.
+    permissions: ['android.permission.ACCESS_LOCAL_NETWORK'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CHANGE_NETWORK_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
@@ -90,10 +101,11 @@ const config: ExpoConfig = {
       {
         android: {
           minSdkVersion: 26,
-          extraProguardRules: R8_RULES,
-          // JSch and each Bouncy Castle jar contain this file.
+          // The JSch and Bouncy Castle jars both contain these files.
           packagingOptions: { exclude: ['META-INF/versions/*/OSGI-INF/MANIFEST.MF'] },
         },
+        // The iOS 27 SDK requires the scene lifecycle.
+        ios: { enableSceneSupport: true },
       },
     ],
   ],
@@ -101,4 +113,4 @@ const config: ExpoConfig = {
   extra: { diagnosticsEndpoint: readDiagnosticsEndpoint() },
 };
 
-export default config;
+export default withLargerAsyncStorage(config);
