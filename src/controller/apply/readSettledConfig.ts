@@ -1,3 +1,4 @@
+import { hasAddressingChange } from './configChange';
 import type { RunState } from './runContext';
 import { findConfigMismatches } from '../config/diffConfigs';
 import type { ControllerConfig } from '../config/types';
@@ -5,6 +6,18 @@ import { waitUntilTime } from '../session/cancellation';
 import type { ControllerConnection } from '../session/types';
 
 const READ_INTERVAL_MS = 500;
+
+/** A controller that moves after the run has called it unchanged is lost, so a move gets longer. */
+const ADDRESSING_EXTENSION_MS = 60_000;
+
+function getDeadlineMs(
+  config: ControllerConfig,
+  { storedChange, settleDeadlineMs }: RunState,
+): number {
+  const isAddressingPending =
+    storedChange !== null && hasAddressingChange({ ...storedChange, previousConfig: config });
+  return settleDeadlineMs + (isAddressingPending ? ADDRESSING_EXTENSION_MS : 0);
+}
 
 function isTargetConfig(config: ControllerConfig, { storedChange }: RunState): boolean {
   return !storedChange || findConfigMismatches(config, storedChange.targetConfig).length === 0;
@@ -21,8 +34,11 @@ export async function readSettledConfig(
   signal: AbortSignal,
 ): Promise<ControllerConfig | null> {
   while (!signal.aborted) {
-    const isLastRead = Date.now() >= state.settleDeadlineMs;
+    const sentAtMs = Date.now();
     const read = await connection.readConfig();
+    const deadlineMs =
+      read.status === 'ok' ? getDeadlineMs(read.value, state) : state.settleDeadlineMs;
+    const isLastRead = sentAtMs >= deadlineMs;
     if (read.status === 'ok' && (isLastRead || isTargetConfig(read.value, state))) {
       return read.value;
     }

@@ -112,7 +112,7 @@ describe('finding the controller', () => {
   });
 
   it('waits while the old address still answers with the old config', async () => {
-    const { finishRun } = await createApplyFixture(DRAFTS.address, { activationDelayMs: 15_000 });
+    const { finishRun } = await createApplyFixture(DRAFTS.address, { activationDelayMs: 75_000 });
 
     expect(await finishRun()).toMatchObject({ status: 'verified', endpoint: { host: NEW_IP } });
   });
