@@ -1,11 +1,10 @@
 import { listEndpoints, type ControllerAddress } from './getControllerEndpoint';
 import { mergeChanges } from './mergeChanges';
-import type { AnnouncedIdentity, DiscoveredController } from './types';
+import { MAX_CONTROLLER_COUNT, type AnnouncedIdentity, type DiscoveredController } from './types';
 import { formatEndpoint } from '../network/endpoint';
 import { isInSubnet, isIpv4Address } from '../network/subnet';
 import type { AddressedLink, Endpoint } from '../transports';
 
-export const MAX_CONTROLLER_COUNT = 1024;
 const STALE_AFTER_MS = 30_000;
 const REMOVE_AFTER_MS = 120_000;
 
@@ -104,17 +103,22 @@ export class ControllerList {
     }
   }
 
-  /** True if the latest probe of `mac` was answered at `address`. */
-  isConfirmedAt(mac: string, { ipv4, ipv6, port }: ControllerAddress): boolean {
+  /** Compares `address` with the one at which `mac` last answered. */
+  getAddressStatus(
+    mac: string,
+    { ipv4, ipv6, port }: ControllerAddress,
+  ): 'confirmed' | 'unconfirmed' | 'changed' {
     const entry = this.entries.get(mac);
-    if (!entry?.hasAnswered || entry.missedProbeCount > 0) {
-      return false;
+    if (!entry?.hasAnswered) {
+      return 'unconfirmed';
     }
-    const { controller } = entry;
-    return (
-      controller.port === port &&
-      (ipv4 === null ? controller.ipv6 === ipv6 : controller.ipv4 === ipv4)
-    );
+    const { controller, missedProbeCount } = entry;
+    const isSameHost =
+      ipv4 === null ? controller.ipv6?.split('%')[0] === ipv6 : controller.ipv4 === ipv4;
+    if (!isSameHost || controller.port !== port) {
+      return 'changed';
+    }
+    return missedProbeCount === 0 ? 'confirmed' : 'unconfirmed';
   }
 
   /** Where `mac` may answer, without duplicates and with the announced address first. */

@@ -9,11 +9,15 @@ const EXPIRY_INTERVAL_MS = 1000;
 const SEARCH_TIMEOUT_MS = 10_000;
 
 /** Probes the addresses of a listed controller in turn, until it answers at one. */
-export async function probeController(context: ScanContext, mac: string): Promise<void> {
+export async function probeController(
+  context: ScanContext,
+  mac: string,
+  options = { isUrgent: false },
+): Promise<void> {
   const { controllerList } = context.store;
   const startTimeMs = Date.now();
   for (const endpoint of controllerList.listCandidateEndpoints(mac, context.link)) {
-    const result = await scanEndpoint(context, endpoint);
+    const result = await scanEndpoint(context, endpoint, options);
     // A busy server hides its MAC, which is neither an answer nor a miss.
     if (result === null || result.status === 'busy') {
       return;

@@ -34,8 +34,10 @@ function recordService(context: ScanContext, service: MdnsService): void {
     return;
   }
   controllerList.recordAnnouncement(identity, address);
-  if (!controllerList.isConfirmedAt(identity.mac, address)) {
-    void probeController(context, identity.mac);
+  const addressStatus = controllerList.getAddressStatus(identity.mac, address);
+  if (addressStatus !== 'confirmed') {
+    // An apply run may be waiting for this controller at its changed address.
+    void probeController(context, identity.mac, { isUrgent: addressStatus === 'changed' });
   }
 }
 

@@ -13,6 +13,19 @@ it('answers probeEndpoint at once while the scan holds every socket', async () =
   await expect(probeHost(SERVER_ROOM.ip)).resolves.toMatchObject({ status: 'controller' });
 });
 
+it('confirms an announced address change at once while the scan holds every socket', async () => {
+  const { scanFor, site, getControllers } = createDiscoveryFixture({
+    controllers: [FRONT_ENTRANCE],
+  });
+  await scanFor(900);
+
+  site.removeAllHosts();
+  site.addController({ ...FRONT_ENTRANCE, ip: '10.20.4.250' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getControllers()).toMatchObject([{ ipv4: '10.20.4.250' }]);
+});
+
 it('never has more than 32 probes in progress', async () => {
   const { scanFor, probeHost, site, discovery } = createDiscoveryFixture({ latencyMs: 60 });
   site.addFactoryControllers(40);

@@ -9,6 +9,9 @@ import type { Endpoint, TcpProbe } from '../transports';
 export const MAX_CONCURRENT_PROBE_COUNT = 32;
 const SCAN_PROBE_TIMEOUT_MS = 800;
 
+/** Keeps a burst of mDNS records from delaying a probe for which a user is waiting. */
+const MAX_URGENT_PROBE_COUNT = 8;
+
 /** OpenSSH withholds its banner from a client that connects more often without authenticating. */
 const MIN_PROBE_INTERVAL_MS = 1000;
 
@@ -71,6 +74,14 @@ export class ProbeScheduler {
     return result;
   }
 
+  /** Skips the scan queue, unless that would exceed the probe rate for the host. */
+  runUrgentScanProbe(endpoint: Endpoint, signal: AbortSignal): Promise<EndpointProbeResult | null> {
+    return this.priorityLimit.activeCount < MAX_URGENT_PROBE_COUNT &&
+      this.tryReserveHost(endpoint.host)
+      ? this.runPriorityProbe(endpoint, SCAN_PROBE_TIMEOUT_MS, signal)
+      : this.runScanProbe(endpoint);
+  }
+
   cancelScanProbes(): void {
     this.requestedScanProbes.forEach(({ abortController }) => abortController.abort());
     this.requestedScanProbes.clear();
@@ -105,13 +116,11 @@ export class ProbeScheduler {
     endpoint: Endpoint,
     signal: AbortSignal,
   ): Promise<EndpointProbeResult | null> {
-    this.removeExpiredStartTimes();
     // p-limit starts a task asynchronously, so a priority probe can take its socket first.
     const hasFreeSocket = this.runningScanProbes.size < this.scanLimit.concurrency;
-    if (signal.aborted || !hasFreeSocket || this.startTimesByHost.has(endpoint.host)) {
+    if (signal.aborted || !hasFreeSocket || !this.tryReserveHost(endpoint.host)) {
       return null;
     }
-    this.startTimesByHost.set(endpoint.host, Date.now());
     const abortController = new AbortController();
     const subscription = addAbortListener(signal, () => abortController.abort());
     const probe = {
@@ -123,6 +132,16 @@ export class ProbeScheduler {
     this.runningScanProbes.delete(probe);
     subscription.remove();
     return abortController.signal.aborted ? null : result;
+  }
+
+  /** Returns false if a scan probe of `host` started within `MIN_PROBE_INTERVAL_MS`. */
+  private tryReserveHost(host: string): boolean {
+    this.removeExpiredStartTimes();
+    if (this.startTimesByHost.has(host)) {
+      return false;
+    }
+    this.startTimesByHost.set(host, Date.now());
+    return true;
   }
 
   private removeExpiredStartTimes(): void {

@@ -33,9 +33,15 @@ export function recordProbeResult(
 export async function scanEndpoint(
   context: ScanContext,
   endpoint: Endpoint,
+  { isUrgent } = { isUrgent: false },
 ): Promise<EndpointProbeResult | null> {
   const { signal, scheduler, store } = context;
-  const result = signal.aborted ? null : await scheduler.runScanProbe(endpoint);
+  if (signal.aborted) {
+    return null;
+  }
+  const result = isUrgent
+    ? await scheduler.runUrgentScanProbe(endpoint, signal)
+    : await scheduler.runScanProbe(endpoint);
   if (result === null || signal.aborted) {
     return null;
   }

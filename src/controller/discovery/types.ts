@@ -1,5 +1,7 @@
 import type { Endpoint, Subscription, TcpProbeFailure, WiredLink } from '../transports';
 
+export const MAX_CONTROLLER_COUNT = 1024;
+
 /** What a device claims in its banner or TXT record. Nothing in it is authenticated. */
 export interface AnnouncedIdentity {
   /** Twelve uppercase hexadecimal digits without separators. */
