@@ -7,18 +7,11 @@ import type {
 } from '@controller/discovery/types';
 import { isSupportedModel } from '@controller/protocol/supportedModels';
 import { createSnapshotPublisher } from '@controller/snapshotSource';
-import type { AddressedLink, Endpoint } from '@controller/transports';
+import type { Endpoint } from '@controller/transports';
 
 import type { FakeController } from './fakeController';
 import { ReplyScript } from './replyScript';
-
-export const SITE_LINK: AddressedLink = {
-  status: 'wired',
-  linkId: 'link-1',
-  interfaceName: 'eth0',
-  ip: '10.20.4.17',
-  prefix: 24,
-};
+import { SITE_LINK } from '../fixtures/siteLink';
 
 function toAnnouncedIdentity({
   identity: { mac, name, model },
