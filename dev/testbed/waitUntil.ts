@@ -2,9 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
 
+type Falsy = false | null | undefined;
+
 /** Polls `getValue` and resolves with its first truthy result. */
 export async function waitUntil<Value>(
-  getValue: () => Value | false | undefined | Promise<Value | false | undefined>,
+  getValue: () => Value | Falsy | Promise<Value | Falsy>,
   timeoutMs = 60_000,
 ): Promise<Value> {
   const deadlineMs = Date.now() + timeoutMs;
