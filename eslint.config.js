@@ -5,7 +5,7 @@ const jestPlugin = require('eslint-plugin-jest');
 const typescriptEslint = require('typescript-eslint');
 
 const JEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
-const TEST_FILES = [...JEST_FILES, 'e2e/**'];
+const TEST_FILES = [...JEST_FILES, 'e2e/**', 'playwright.config.ts'];
 
 /** A layer may import only the layers after it. */
 const LAYERS = ['app', 'shell', 'features', 'state', 'services', 'controller'];

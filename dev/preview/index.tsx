@@ -2,10 +2,9 @@ import '@expo/metro-runtime';
 import './browserShims';
 import './preview.css';
 
+import { App } from '@shell/App';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
-
-import { App } from '@shell/App';
 
 import { ControlPanel } from './ControlPanel';
 import { createPreview, type Preview } from './createPreview';

@@ -11,6 +11,11 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
+// Metro bundles this source. In the CommonJS build, Babel does not recognize every worklet.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
