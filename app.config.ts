@@ -76,7 +76,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    deploymentTarget: '17.0',
+    deploymentTarget: '18.0',
     infoPlist: {
       ...IOS_PERMISSION_TEXTS.en,
       // The permission check publishes and browses `_latchwire._tcp`.

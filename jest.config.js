@@ -45,7 +45,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: [
-        '<rootDir>/{src/controller,src/services,src/state,dev,plugins,scripts}/**/*.test.ts',
+        '<rootDir>/{src/controller,src/services,src/state,dev,modules,scripts}/**/*.test.ts',
       ],
     },
     createPlatformProject('android', [
