@@ -1,1 +1,107 @@
-export const editors = {} as const;
+export const editors = {
+  sections: { network: 'Network', server: 'Server', time: 'Time', security: 'Security' },
+  fields: {
+    network: {
+      mode: 'Address mode',
+      ip: 'IP address',
+      prefix: 'Prefix or subnet mask',
+      gateway: 'Gateway',
+      dns: 'DNS servers',
+      hostname: 'Hostname',
+    },
+    server: { host: 'Server host', port: 'Server port', useTls: 'TLS' },
+    time: { ntpServers: 'Time servers', timezone: 'Time zone' },
+    security: {
+      newPassword: 'New password',
+      passwordConfirmation: 'Repeat new password',
+      sshEnabled: 'SSH access',
+    },
+  },
+  modes: { dhcp: 'DHCP', static: 'Static' },
+  optional: 'Optional',
+  hints: {
+    hostname: 'The name under which this controller appears in the list.',
+    serverHost: 'The hostname or IP address of the access-control server.',
+    useTls: 'Encrypts the connection to the server',
+    sshEnabled: 'This app needs SSH to reach the controller',
+    newPassword: 'Leave empty to keep the current password.',
+  },
+  lease: {
+    title: 'Leased from DHCP',
+    footer: 'The DHCP server sets these values. Choose Static to change them.',
+    missing: 'The controller has no DHCP lease yet.',
+  },
+  lists: {
+    remove: 'Remove %{label}',
+    network: {
+      dns: {
+        entry: 'DNS server',
+        add: 'Add DNS server',
+        full: 'A controller takes at most %{maxCount} DNS servers.',
+      },
+    },
+    time: {
+      ntpServers: {
+        entry: 'Time server',
+        add: 'Add time server',
+        full: 'A controller takes at most %{maxCount} time servers (NTP).',
+      },
+    },
+  },
+  timeZonePicker: {
+    search: 'Search city or region',
+    phoneZone: 'This phone’s time zone',
+    noMatchTitle: 'No time zone found',
+    noMatchMessage: 'Try the English name of the nearest large city, such as Brussels.',
+  },
+  passwordChecklist: {
+    hasValidLength: '%{minLength} to %{maxLength} characters',
+    hasLetter: 'At least one letter',
+    hasDigit: 'At least one digit',
+    isConfirmed: 'Both entries match',
+    met: '%{rule}: met',
+    unmet: '%{rule}: not met',
+  },
+  issues: {
+    required: 'Enter a value',
+    invalidAddress: 'Invalid address',
+    reservedAddress: 'This address is reserved. No device can use it.',
+    loopbackAddress: 'This is a loopback address. No other device can reach it.',
+    multicastAddress: 'This is a multicast address. No device can use it.',
+    networkAddress: 'This is the subnet’s network address. No device can use it.',
+    broadcastAddress: 'This is a broadcast address. No device can use it.',
+    invalidPrefix: 'Enter a prefix from 0 to 32, or a mask such as 255.255.255.0',
+    nonContiguousMask: 'This is not a valid subnet mask. An example is 255.255.255.0',
+    invalidPort: 'Enter a port from 1 to 65535',
+    hostOnly: 'Enter the host alone, without https://, a port or a path',
+    containsSpace: 'A name cannot contain spaces. Use a hyphen.',
+    invalidCharacter: 'A name cannot contain “%{character}”. Use letters, digits and hyphens.',
+    misplacedHyphen: 'No part of a name can start or end with a hyphen',
+    misplacedDot: 'A name cannot start with a dot or have two in a row',
+    numericHostname: 'This reads as a number or an address. Use a name such as door-12',
+    hostnameTooLong: 'Use at most %{maxLength} characters',
+    addressIsGateway: 'This is the gateway’s address. Choose another one.',
+    gatewayOutsideSubnet: 'The gateway must be inside %{subnet}',
+    tooManyEntries: 'A controller takes at most %{maxCount}. Remove this one.',
+    unknownTimeZone: 'Unknown time zone. Choose one from the list.',
+    passwordTooShort: 'Use at least %{minLength} characters',
+    passwordTooLong: 'Use at most %{maxLength} characters',
+    passwordNeedsLetter: 'Include at least one letter',
+    passwordNeedsDigit: 'Include at least one digit',
+    passwordControlCharacter: 'The password contains a line break or an invisible character',
+    passwordMismatch: 'The two passwords are not the same',
+    sshDisabled:
+      'With SSH off you will lose access: this app cannot connect to the controller again.',
+    tlsDisabled: 'Without TLS, traffic between the controller and the server is not encrypted.',
+    switchToDhcp:
+      'The controller will get its address from a DHCP server. Without one on this network, you may not be able to reach it.',
+    phoneOutsideSubnet:
+      'This phone (%{phoneIp}) is outside %{subnet}. To verify the change, you must re-plug it or change its address.',
+    addressOutsidePhoneSubnet:
+      'This address is outside the phone’s subnet, %{subnet}. The app may not be able to verify the change.',
+    unusualPrefix: '/%{prefix} is an unusual prefix. Check it with the network administrator.',
+    nameWithoutDns: 'Without a DNS server, the controller cannot look up %{host}.',
+    serverWithoutGateway:
+      '%{host} is outside %{subnet}. Without a gateway, the controller cannot reach it.',
+  },
+} as const;
