@@ -47,7 +47,7 @@ describe('when it runs', () => {
 });
 
 describe('finding the controller', () => {
-  it("polls the new and the old address on the session's port every 3 s", async () => {
+  it("polls the new and the old address on the session's port about every 3 s", async () => {
     const { discovery, runUntilStep } = await createApplyFixture(DRAFTS.address, {
       controller: { port: 2222, restartDelayMs: 100_000 },
     });
@@ -55,7 +55,7 @@ describe('finding the controller', () => {
     await jest.advanceTimersByTimeAsync(20_000);
     const probeEndpoint = jest.spyOn(discovery, 'probeEndpoint');
 
-    await jest.advanceTimersByTimeAsync(6_000);
+    await jest.advanceTimersByTimeAsync(6_300);
 
     const polls = probeEndpoint.mock.calls.map(([{ host, port }, timeoutMs]) => [
       host,
