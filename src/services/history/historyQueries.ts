@@ -34,3 +34,21 @@ export function indexLatestRecordsByMac(
   }
   return recordsByMac;
 }
+
+export interface ProfileRecordCount {
+  profile: NonNullable<HistoryRecord['profile']>;
+  recordCount: number;
+}
+
+/** Includes deleted profiles. Each has the name that its newest record gives it. */
+export function countRecordsByProfile(records: readonly HistoryRecord[]): ProfileRecordCount[] {
+  const countsByProfileId = new Map<string, ProfileRecordCount>();
+  for (const { profile } of records) {
+    if (profile) {
+      const count = countsByProfileId.get(profile.id) ?? { profile, recordCount: 0 };
+      count.recordCount += 1;
+      countsByProfileId.set(profile.id, count);
+    }
+  }
+  return [...countsByProfileId.values()];
+}

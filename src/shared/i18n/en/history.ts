@@ -1,1 +1,112 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  count: { one: '1 record', other: '%{formattedCount} records' },
+  search: 'Name, address or MAC',
+  filter: { label: 'Show', all: 'All', unresolved: 'To check' },
+  empty: {
+    title: 'No history yet',
+    message: 'Each time you apply settings, Latchwire records the controller and the result here.',
+  },
+  noMatch: { title: 'No matches', message: 'Check the spelling, or search for a shorter part.' },
+  statuses: { verified: 'Verified', notVerified: 'Not verified', failed: 'Failed' },
+  dhcp: 'DHCP',
+  addressChange: 'from %{oldAddress} to %{newAddress}',
+  columns: {
+    time: 'Time',
+    profile: 'Profile',
+    hostname: 'Hostname',
+    mac: 'MAC address',
+    model: 'Model',
+    firmware: 'Firmware',
+    oldAddress: 'Old address',
+    newAddress: 'New address',
+    server: 'Server',
+    serverPort: 'Server port',
+    status: 'Status',
+  },
+  record: {
+    password: 'Password',
+    newPassword: 'New',
+    change: 'Change',
+    controller: 'Controller',
+    explanations: {
+      verified: 'The settings were read back from the controller, and they matched.',
+      failed: 'These settings were not applied, or not all of them. Log in to see what is active.',
+      interrupted: 'The app closed before it could read the settings back.',
+      notVerified: 'The app has not confirmed that these settings are active.',
+      superseded: 'A later change to this controller was verified, so this one needs no check.',
+    },
+    delete: 'Delete record',
+    deleteTitle: 'Delete this record?',
+    deleteMessage:
+      'The record of %{name} is removed from this phone. The controller stays as it is.',
+    deleteFailed: 'Could not delete the record. Try again.',
+  },
+  clear: {
+    action: 'Clear history',
+    title: 'Clear the history?',
+    message:
+      'Every record is removed from this phone, and site profiles stop reserving the addresses in them. Export first if you need them.',
+    failed: 'Could not clear the history. Try again.',
+  },
+  unresolvedLoss: 'Without its record, the app cannot tell you where a controller may be.',
+  export: {
+    action: 'Export',
+    title: 'Export history',
+    message: 'A CSV file for Excel, without passwords.',
+    all: 'All records',
+    failed: 'The export failed. Your history is intact, so try again.',
+  },
+  unresolved: {
+    title: '%{name} is not verified',
+    count: { one: '1 change is not verified', other: '%{count} changes are not verified' },
+    names: '%{names} and %{count} more',
+    show: 'Show and check',
+    checkNow: 'Check now',
+  },
+  locate: {
+    searching: 'Looking for the controller',
+    title: 'Controller not found',
+    notFound:
+      '%{name} does not answer on this network. Check its LED and cable, and that your phone is in its subnet.',
+    noLink: 'Your phone has no wired network. Plug in the adapter and the cable, then try again.',
+    sshOff: 'This change turns SSH off. If that worked, the controller can no longer be checked.',
+    showRecord: 'Show record',
+  },
+  check: {
+    reading: { title: 'Checking settings', message: 'Reading the active settings of %{name}.' },
+    verified: { title: 'Change verified', message: 'Every setting of %{name} matches.' },
+    address: 'Address',
+    mismatch: {
+      title: 'Settings differ',
+      message: '%{name} does not have all the settings of this change.',
+      expected: 'Intended',
+      active: 'Active',
+      passwordInactive: 'The new password is not active.',
+      restartTitle: 'A restart may still activate them',
+      restartMessage:
+        'They may be stored on the controller. Apply them again from the overview, or restart it and check again. If they still differ, mark the change as failed.',
+      markFailed: 'Mark as failed',
+      markedFailed: 'Marked as failed',
+    },
+    passwordUnconfirmed: {
+      title: 'Was that the new password?',
+      message:
+        'The settings of %{name} match. This change also set a password, which counts as verified only if you just logged in with it.',
+      isNew: 'Yes, the new password',
+      isOld: 'No, the old password',
+      unsure: 'I am not sure',
+    },
+    readFailed: {
+      title: 'Could not read the settings',
+      message:
+        'Nothing changed on %{name}, and it is still not verified. Check the cable and retry.',
+    },
+    saveFailed: {
+      title: 'The result was not saved',
+      message: 'The history still lists this change as not verified.',
+    },
+    openOverview: 'Open overview',
+    backToControllers: 'Back to controllers',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { DefaultPasswordScreen as default } from '@features/settings/defaultPassword/DefaultPasswordScreen';

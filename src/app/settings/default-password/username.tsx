@@ -1,0 +1,1 @@
+export { UsernameFormScreen as default } from '@features/settings/defaultPassword/CredentialFormScreen';

@@ -1,0 +1,1 @@
+export { TrustedHostScreen as default } from '@features/settings/trustedHosts/TrustedHostScreen';

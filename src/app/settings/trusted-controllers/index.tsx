@@ -1,0 +1,1 @@
+export { TrustedHostsScreen as default } from '@features/settings/trustedHosts/TrustedHostsScreen';

@@ -1,0 +1,119 @@
+import dayjs from 'dayjs';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import type { ListRenderItemInfo } from 'react-native';
+
+import type { HistoryRecord } from '@services/history/historyRecord';
+import { searchRecords } from '@services/history/searchRecords';
+import { goBack } from '@shared/goBack';
+import { useTranslation } from '@shared/i18n/useTranslation';
+import { EmptyState } from '@shared/ui/EmptyState';
+import { SearchField } from '@shared/ui/field/SearchField';
+import { EmptyHistoryIllustration } from '@shared/ui/illustrations/emptyListIllustrations';
+import { ListCell } from '@shared/ui/list/ListCell';
+import { SectionFooter, SectionHeader } from '@shared/ui/list/ListSection';
+import { ListScreen } from '@shared/ui/screen/ListScreen';
+import { Screen } from '@shared/ui/screen/Screen';
+import { SegmentedControl } from '@shared/ui/SegmentedControl';
+import { historyAtom } from '@state/snapshots';
+
+import { ClearHistoryButton } from './ClearHistoryButton';
+import { DeleteRecordSheet } from './DeleteRecordSheet';
+import { ExportButton } from './ExportButton';
+import { NoMatches } from './NoMatches';
+import { RecordRow } from './RecordRow';
+import { unresolvedRecordsAtom } from './unresolvedRecords';
+
+function isSameDay(record: HistoryRecord, neighbor: HistoryRecord | undefined): boolean {
+  return neighbor !== undefined && dayjs(record.startedAtMs).isSame(neighbor.startedAtMs, 'day');
+}
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const records = useAtomValue(historyAtom);
+
+  if (records.length > 0) {
+    return <RecordList records={records} />;
+  }
+  return (
+    <Screen title={t('history.title')} onBack={goBack}>
+      <EmptyState
+        graphic={<EmptyHistoryIllustration />}
+        title={t('history.empty.title')}
+        message={t('history.empty.message')}
+      />
+    </Screen>
+  );
+}
+
+function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNode {
+  const { t, formatDate, formatNumber } = useTranslation();
+  const params = useLocalSearchParams<{ filter?: string }>();
+  const unresolvedRecords = useAtomValue(unresolvedRecordsAtom);
+  const [query, setQuery] = useState('');
+  // The field shows each keystroke before the rows for it are rendered.
+  const deferredQuery = useDeferredValue(query);
+  const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
+  const hasUnresolvedRecords = unresolvedRecords.length > 0;
+  const isFiltered = hasUnresolvedRecords && params.filter === 'unresolved';
+  const matches = searchRecords(isFiltered ? unresolvedRecords : records, deferredQuery);
+  const count = matches.length;
+
+  function renderRecord({ item: record, index }: ListRenderItemInfo<HistoryRecord>): ReactElement {
+    const isFirstOfDay = !isSameDay(record, matches[index - 1]);
+
+    return (
+      <>
+        {isFirstOfDay && (
+          <SectionHeader title={formatDate(record.startedAtMs)} hasTopMargin={index > 0} />
+        )}
+        <ListCell isFirst={isFirstOfDay} isLast={!isSameDay(record, matches[index + 1])}>
+          <RecordRow record={record} onDelete={setRecordToDelete} />
+        </ListCell>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('history.title')}
+        onBack={goBack}
+        actions={<ClearHistoryButton />}
+        header={
+          <>
+            <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
+            {hasUnresolvedRecords && (
+              <SegmentedControl
+                label={t('history.filter.label')}
+                options={[
+                  { value: 'all', label: t('history.filter.all') },
+                  { value: 'unresolved', label: t('history.filter.unresolved') },
+                ]}
+                value={isFiltered ? 'unresolved' : 'all'}
+                onChange={(filter) => router.setParams({ filter })}
+              />
+            )}
+          </>
+        }
+        data={matches}
+        keyExtractor={(record) => record.id}
+        renderItem={renderRecord}
+        emptyState={<NoMatches />}
+        listFooter={
+          count > 0 ? (
+            <SectionFooter
+              text={t('history.count', { count, formattedCount: formatNumber(count) })}
+            />
+          ) : null
+        }
+        // An export ignores the search and the filter, which a button under them would not suggest.
+        footer={query === '' && !isFiltered && <ExportButton />}
+      />
+      {recordToDelete && (
+        <DeleteRecordSheet record={recordToDelete} onClose={() => setRecordToDelete(null)} />
+      )}
+    </>
+  );
+}

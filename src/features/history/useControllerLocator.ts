@@ -1,0 +1,47 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useCallback, useRef, useState } from 'react';
+
+import type { HistoryRecord } from '@services/history/historyRecord';
+import { locateController } from '@services/history/locateController';
+import { playHaptic } from '@shared/theme/haptics';
+import { loginTargetAtom } from '@state/login';
+import { servicesAtom } from '@state/services';
+
+export interface ControllerLocator {
+  status: 'idle' | 'searching' | 'notFound' | 'noLink';
+  startSearch: () => void;
+  cancelSearch: () => void;
+}
+
+/** The first half of "Check now": finds the record's controller and opens Login for it. */
+export function useControllerLocator(record: HistoryRecord): ControllerLocator {
+  const { discovery } = useAtomValue(servicesAtom);
+  const setLoginTarget = useSetAtom(loginTargetAtom);
+  const [status, setStatus] = useState<ControllerLocator['status']>('idle');
+  const abortControllerRef = useRef<AbortController | null>(null);
+
+  const cancelSearch = useCallback(() => {
+    abortControllerRef.current?.abort();
+    setStatus('idle');
+  }, []);
+  useFocusEffect(useCallback(() => cancelSearch, [cancelSearch]));
+
+  async function runSearch(): Promise<void> {
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    setStatus('searching');
+    const result = await locateController(discovery, record, abortControllerRef.current.signal);
+    if (result.status === 'found') {
+      const { name, endpoint } = result;
+      setStatus('idle');
+      setLoginTarget({ mac: record.mac, name, endpoint, recordIdToCheck: record.id });
+      router.navigate('/login');
+    } else if (result.status !== 'canceled') {
+      playHaptic('warning');
+      setStatus(result.status);
+    }
+  }
+
+  return { status, startSearch: () => void runSearch(), cancelSearch };
+}
