@@ -19,6 +19,7 @@ export interface TestHost {
   spawnScript: (script: string, ...operands: string[]) => ChildProcessWithoutNullStreams;
   /** Returns an empty string when `filePath` does not exist on the host. */
   readFile: (filePath: string) => string;
+  hasTcpListener: () => Promise<boolean>;
   /** Ends every process of the host. */
   stop: () => void;
 }
@@ -39,12 +40,15 @@ export async function startTestHost(): Promise<TestHost> {
     return [`--target=${pid}`, ...namespaces, ...SHELL_COMMAND, script, 'sh', ...operands];
   }
 
+  async function runScript(script: string, ...operands: string[]): Promise<string> {
+    const { stdout } = await execFileAsync('nsenter', createNsenterArguments(script, operands));
+    return stdout.trim();
+  }
+
   return {
     pid,
-    async runScript(script, ...operands) {
-      const { stdout } = await execFileAsync('nsenter', createNsenterArguments(script, operands));
-      return stdout.trim();
-    },
+    runScript,
+    hasTcpListener: async () => (await runScript('ss --no-header --listening --tcp')) !== '',
     spawnScript: (script, ...operands) =>
       spawn('nsenter', createNsenterArguments(script, operands)),
     readFile(filePath) {

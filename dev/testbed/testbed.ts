@@ -90,7 +90,7 @@ export async function startTestbed(): Promise<Testbed> {
       const host = await addHost(ip);
       await generateHostKey(host);
       host.spawnScript(ORDINARY_SERVER_SCRIPTS[kind]);
-      await waitUntil(() => host.runScript('ss --no-header --listening --tcp --numeric'));
+      await waitUntil(host.hasTcpListener);
       return host;
     },
     unplugCable: () => setSwitchPort('phone', 'down'),

@@ -53,5 +53,5 @@ it('turns SSH off after it has verified the new address', async () => {
   const outcome = await run.start();
 
   expect(outcome).toMatchObject({ sshState: 'off', endpoint: { host: '10.20.4.60' } });
-  expect(await host.runScript('ss --no-header --listening --tcp --numeric')).toBe('');
+  expect(await host.hasTcpListener()).toBe(false);
 });
