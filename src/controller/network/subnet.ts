@@ -26,6 +26,11 @@ export function isInSubnet(host: string, { ip, prefix }: Subnet): boolean {
   return isIpv4Address(host) && IPv4.parse(host).match(IPv4.parse(ip), prefix);
 }
 
+/** Also false for a `host` that is not an IPv4 address: IPv6 does not depend on `subnet`. */
+export function isOutsideSubnet(host: string, subnet: Subnet): boolean {
+  return isIpv4Address(host) && !isInSubnet(host, subnet);
+}
+
 export function getNetworkAddress({ ip, prefix }: Subnet): string {
   return IPv4.networkAddressFromCIDR(`${ip}/${prefix}`).toString();
 }

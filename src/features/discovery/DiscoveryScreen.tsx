@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+
+import { filterControllers } from '@controller/discovery/filterControllers';
+import type { DiscoveredController } from '@controller/discovery/types';
+import { useTranslation } from '@shared/i18n/useTranslation';
+import { playHaptic } from '@shared/theme/haptics';
+import { SPACING } from '@shared/theme/tokens';
+import { SearchField } from '@shared/ui/field/SearchField';
+import { ListCell } from '@shared/ui/list/ListCell';
+import { SectionHeader } from '@shared/ui/list/ListSection';
+import { ListScreen } from '@shared/ui/screen/ListScreen';
+import { ToolbarButton } from '@shared/ui/ToolbarButton';
+import { servicesAtom } from '@state/services';
+
+import { ConnectByAddressSheet } from './ConnectByAddressSheet';
+import { ControllerRow } from './ControllerRow';
+import { controllersAtom, emptyReasonAtom } from './discoveryAtoms';
+import { EmptyDiscovery } from './EmptyDiscovery';
+import { EmptyDiscoveryActions } from './EmptyDiscoveryActions';
+import { LinkBanner } from './LinkBanner';
+import { NoSearchMatch } from './NoSearchMatch';
+import { ScanNotices } from './ScanNotices';
+import { useScanWhileFocused } from './useScanWhileFocused';
+
+export function DiscoveryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { discovery } = useAtomValue(servicesAtom);
+  const emptyReason = useAtomValue(emptyReasonAtom);
+  const controllers = useAtomValue(controllersAtom);
+  const [query, setQuery] = useState('');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useScanWhileFocused();
+
+  const matches = emptyReason ? [] : filterControllers(controllers, query);
+  const supportedMatches = matches.filter(({ isSupported }) => isSupported);
+  const unsupportedMatches = matches.filter(({ isSupported }) => !isSupported);
+  const supportedCount = supportedMatches.length;
+  const matchCount = matches.length;
+
+  function openSheet(): void {
+    setIsSheetOpen(true);
+  }
+
+  function restartScan(): void {
+    playHaptic('selection');
+    discovery.restartScan();
+  }
+
+  function renderController({
+    item: controller,
+    index,
+  }: ListRenderItemInfo<DiscoveredController>): ReactElement {
+    const isFirst = index === 0 || index === supportedCount;
+    const isLast = index === supportedCount - 1 || index === matchCount - 1;
+
+    return (
+      <>
+        {isFirst && (
+          <SectionHeader
+            hasTopMargin={index > 0}
+            title={
+              controller.isSupported
+                ? t('discovery.controllerCount', { count: supportedCount })
+                : t('discovery.otherModels')
+            }
+          />
+        )}
+        <ListCell isFirst={isFirst} isLast={isLast}>
+          <ControllerRow controller={controller} />
+        </ListCell>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('discovery.title')}
+        titleVariant="largeInToolbar"
+        actions={
+          <>
+            <ToolbarButton icon="add" label={t('discovery.connect.title')} onPress={openSheet} />
+            <ToolbarButton
+              icon="settings-outline"
+              label={t('discovery.settings')}
+              onPress={() => router.navigate('/settings')}
+            />
+          </>
+        }
+        header={
+          <>
+            <LinkBanner />
+            <ScanNotices onConnectByAddress={openSheet} />
+            {!emptyReason && (
+              <View style={styles.searchLine}>
+                <View style={styles.searchField}>
+                  <SearchField
+                    label={t('discovery.search')}
+                    value={query}
+                    onChangeText={setQuery}
+                  />
+                </View>
+                <ToolbarButton icon="refresh" label={t('discovery.rescan')} onPress={restartScan} />
+              </View>
+            )}
+          </>
+        }
+        data={[...supportedMatches, ...unsupportedMatches]}
+        keyExtractor={({ mac }) => mac}
+        renderItem={renderController}
+        onRefresh={restartScan}
+        emptyState={
+          emptyReason ? (
+            <EmptyDiscovery reason={emptyReason} />
+          ) : (
+            <NoSearchMatch onShowAll={() => setQuery('')} />
+          )
+        }
+        footer={
+          emptyReason && (
+            <EmptyDiscoveryActions
+              reason={emptyReason}
+              onRescan={restartScan}
+              onConnectByAddress={openSheet}
+            />
+          )
+        }
+      />
+      <ConnectByAddressSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  searchField: { flex: 1 },
+});

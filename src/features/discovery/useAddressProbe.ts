@@ -1,0 +1,53 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef, useState } from 'react';
+
+import type { LoginFailure } from '@controller/session/types';
+import type { Endpoint } from '@controller/transports';
+import { playHaptic } from '@shared/theme/haptics';
+import { controllerLoginAtom, type LoginTarget } from '@state/login';
+
+type ProbeState =
+  | { status: 'idle' }
+  | { status: 'probing' }
+  | { status: 'failed'; failure: LoginFailure; endpoint: Endpoint };
+
+interface AddressProbe {
+  probe: ProbeState;
+  startProbe: (endpoint: Endpoint) => Promise<void>;
+  /** Aborts a running probe, or clears the failure of the last one. */
+  resetProbe: () => void;
+}
+
+/** Calls `onFound` only when a supported controller answers. */
+export function useAddressProbe(onFound: (target: LoginTarget) => void): AddressProbe {
+  const controllerLogin = useAtomValue(controllerLoginAtom);
+  const [probe, setProbe] = useState<ProbeState>({ status: 'idle' });
+  const abortControllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  function resetProbe(): void {
+    abortControllerRef.current?.abort();
+    setProbe({ status: 'idle' });
+  }
+
+  async function startProbe(endpoint: Endpoint): Promise<void> {
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    setProbe({ status: 'probing' });
+    const banner = await controllerLogin.inspectEndpoint(endpoint, null, signal);
+    if (signal.aborted) {
+      return;
+    }
+    if (banner.status === 'ok') {
+      setProbe({ status: 'idle' });
+      onFound({ mac: banner.identity.mac, name: banner.identity.name, endpoint });
+    } else {
+      playHaptic('error');
+      setProbe({ status: 'failed', failure: banner.status, endpoint });
+    }
+  }
+
+  return { probe, startProbe, resetProbe };
+}
