@@ -6,11 +6,13 @@ import { checkRecord } from './checkRecord';
 const { previousConfig, targetConfig } = createRunStart();
 
 it('verifies a record whose target is active', () => {
-  expect(checkRecord(createHistoryRecord(), targetConfig, false)).toEqual({ status: 'verified' });
+  expect(checkRecord(createHistoryRecord(), targetConfig, 'either')).toEqual({
+    status: 'verified',
+  });
 });
 
 it('names the fields that differ', () => {
-  expect(checkRecord(createHistoryRecord(), previousConfig, false)).toEqual({
+  expect(checkRecord(createHistoryRecord(), previousConfig, 'either')).toEqual({
     status: 'mismatch',
     differingFields: ['network.ip'],
   });
@@ -24,19 +26,20 @@ it.each([
     targetConfig: createConfig({ network: { mode: 'dhcp', ip: null } }),
   });
 
-  const result = checkRecord(record, createConfig({ network: { mode: 'dhcp', ip } }), false);
+  const result = checkRecord(record, createConfig({ network: { mode: 'dhcp', ip } }), 'either');
 
   expect(result.status).toBe(expected);
 });
 
 it.each([
-  [true, 'verified'],
-  [false, 'passwordUnconfirmed'],
-])(
-  'gives a password change with isLoggedInWithNewPassword %s the status %s',
-  (isLoggedIn, status) => {
+  ['new', { status: 'verified' }],
+  ['either', { status: 'passwordUnconfirmed' }],
+  ['old', { status: 'mismatch', differingFields: ['security.newPassword'] }],
+] as const)(
+  'gives a password change with loginPassword %s the result %j',
+  (loginPassword, expected) => {
     const record = createHistoryRecord({ hasNewPassword: true });
 
-    expect(checkRecord(record, targetConfig, isLoggedIn)).toEqual({ status });
+    expect(checkRecord(record, targetConfig, loginPassword)).toEqual(expected);
   },
 );

@@ -2,6 +2,7 @@ import { findConfigMismatches } from '@controller/config/diffConfigs';
 import type { ConfigField, ControllerConfig } from '@controller/config/types';
 
 import type { HistoryRecord } from './historyRecord';
+import type { PasswordState } from '../credentials/passwordAssignments';
 
 export type RecordCheck =
   | { status: 'verified' }
@@ -9,19 +10,24 @@ export type RecordCheck =
   | { status: 'passwordUnconfirmed' }
   | { status: 'mismatch'; differingFields: ConfigField[] };
 
+export function getTargetConfig({ targetConfig }: HistoryRecord): ControllerConfig {
+  return { ...targetConfig, security: { ...targetConfig.security, newPassword: null } };
+}
+
+/** `loginPassword` says which password opened the connection that read `activeConfig`. */
 export function checkRecord(
-  { targetConfig, hasNewPassword }: HistoryRecord,
+  record: HistoryRecord,
   activeConfig: ControllerConfig,
-  isLoggedInWithNewPassword: boolean,
+  loginPassword: PasswordState,
 ): RecordCheck {
-  const differingFields = findConfigMismatches(activeConfig, {
-    ...targetConfig,
-    security: { ...targetConfig.security, newPassword: null },
-  });
+  const differingFields = findConfigMismatches(activeConfig, getTargetConfig(record));
+  if (record.hasNewPassword && loginPassword === 'old') {
+    differingFields.push('security.newPassword');
+  }
   if (differingFields.length > 0) {
     return { status: 'mismatch', differingFields };
   }
-  return hasNewPassword && !isLoggedInWithNewPassword
+  return record.hasNewPassword && loginPassword === 'either'
     ? { status: 'passwordUnconfirmed' }
     : { status: 'verified' };
 }

@@ -82,7 +82,7 @@ export const history = {
       message: '%{name} does not have all the settings of this change.',
       expected: 'Intended',
       active: 'Active',
-      passwordInactive: 'The new password is not active.',
+      passwordInactive: 'The controller still has another password.',
       restartTitle: 'A restart may still activate them',
       restartMessage:
         'They may be stored on the controller. Apply them again from the overview, or restart it and check again. If they still differ, mark the change as failed.',
@@ -93,8 +93,8 @@ export const history = {
       title: 'Was that the new password?',
       message:
         'The settings of %{name} match. This change also set a password, which counts as verified only if you just logged in with it.',
-      isNew: 'Yes, the new password',
-      isOld: 'No, the old password',
+      new: 'Yes, the new password',
+      old: 'No, the old password',
       unsure: 'I am not sure',
     },
     readFailed: {
@@ -104,8 +104,11 @@ export const history = {
     },
     saveFailed: {
       title: 'The result was not saved',
-      message: 'The history still lists this change as not verified.',
+      message:
+        'The history still lists %{name} as not verified. Free up storage on your phone and retry.',
     },
+    passwordPrompt: 'Unlock the profile password to confirm that it is active',
+    logInAgain: 'Log in again',
     openOverview: 'Open overview',
     backToControllers: 'Back to controllers',
   },

@@ -101,7 +101,7 @@ export const history: Translation<typeof english> = {
       message: '%{name} heeft niet alle instellingen van deze wijziging.',
       expected: 'Bedoeld',
       active: 'Actief',
-      passwordInactive: 'Het nieuwe wachtwoord is niet actief.',
+      passwordInactive: 'De controller heeft nog een ander wachtwoord.',
       restartTitle: 'Een herstart kan ze alsnog activeren',
       restartMessage:
         'Ze staan mogelijk al op de controller. Pas ze opnieuw toe via het overzicht, of herstart hem en controleer opnieuw. Wijken ze dan nog af, markeer de wijziging dan als mislukt.',
@@ -112,8 +112,8 @@ export const history: Translation<typeof english> = {
       title: 'Was dat het nieuwe wachtwoord?',
       message:
         'De instellingen van %{name} kloppen. Er is ook een wachtwoord ingesteld. Dat is pas geverifieerd als je er net mee bent ingelogd.',
-      isNew: 'Ja, het nieuwe',
-      isOld: 'Nee, het oude',
+      new: 'Ja, het nieuwe',
+      old: 'Nee, het oude',
       unsure: 'Ik weet het niet zeker',
     },
     readFailed: {
@@ -123,8 +123,11 @@ export const history: Translation<typeof english> = {
     },
     saveFailed: {
       title: 'Het resultaat is niet opgeslagen',
-      message: 'In de geschiedenis staat deze wijziging nog als niet geverifieerd.',
+      message:
+        'In de geschiedenis staat %{name} nog als niet geverifieerd. Maak opslagruimte vrij en probeer het opnieuw.',
     },
+    passwordPrompt: 'Ontgrendel het profielwachtwoord om te bevestigen dat het actief is',
+    logInAgain: 'Opnieuw inloggen',
     openOverview: 'Overzicht openen',
     backToControllers: 'Terug naar controllers',
   },

@@ -1,0 +1,1 @@
+export { RecordCheckScreen as default } from '@features/history/check/RecordCheckScreen';
