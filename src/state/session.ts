@@ -49,7 +49,17 @@ export const connectionAtom = atom((get) => {
   return session?.status === 'connected' ? session.connection : null;
 });
 
+export const isSessionInterruptedAtom = atom((get) => {
+  const status = get(sessionAtom)?.status;
+  return status === 'lost' || status === 'expired';
+});
+
 export const activeConfigAtom = atom((get) => get(sessionAtom)?.activeConfig ?? null);
+
+/** Follows a hostname change, which `identity` does not. Empty without a session. */
+export const controllerNameAtom = atom(
+  (get) => get(activeConfigAtom)?.network.hostname || (get(sessionAtom)?.identity.name ?? ''),
+);
 
 /** Leaves out the connection and the credentials. */
 export function toSessionBase({ identity, endpoint, activeConfig }: Session): SessionBase {

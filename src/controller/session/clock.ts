@@ -7,6 +7,10 @@ export function hasExcessiveDrift(offsetMs: number): boolean {
   return Math.abs(offsetMs) > MAX_DRIFT_MS;
 }
 
+export function isSynchronized(offsetMs: number): boolean {
+  return Math.abs(offsetMs) < SYNCHRONIZED_DRIFT_LIMIT_MS;
+}
+
 export async function measureClockOffset(
   connection: ControllerConnection,
 ): Promise<ClockOffsetResult> {
@@ -26,7 +30,7 @@ export async function synchronizeClock(connection: ControllerConnection): Promis
     return write;
   }
   const readBack = await measureClockOffset(connection);
-  if (readBack.status === 'ok' && Math.abs(readBack.offsetMs) >= SYNCHRONIZED_DRIFT_LIMIT_MS) {
+  if (readBack.status === 'ok' && !isSynchronized(readBack.offsetMs)) {
     return { status: 'stillDrifting', offsetMs: readBack.offsetMs };
   }
   return readBack;

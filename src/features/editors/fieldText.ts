@@ -11,8 +11,12 @@ export function formatFieldLabels(t: Translate, fields: readonly InputField[]): 
   return fields.map((field) => getFieldLabel(t, field)).join(', ');
 }
 
-/** An empty value reads "None". */
-export function formatFieldValue(t: Translate, field: ConfigField, value: ConfigValue): string {
+export function formatFieldValue(
+  t: Translate,
+  field: ConfigField,
+  value: ConfigValue,
+  emptyText = t('common.none'),
+): string {
   if (typeof value === 'boolean') {
     return t(value ? 'common.on' : 'common.off');
   }
@@ -20,7 +24,7 @@ export function formatFieldValue(t: Translate, field: ConfigField, value: Config
     return t(value === 'dhcp' ? 'editors.modes.dhcp' : 'editors.modes.static');
   }
   const text = Array.isArray(value) ? value.filter(Boolean).join(', ') : String(value ?? '');
-  return text === '' ? t('common.none') : text;
+  return text === '' ? emptyText : text;
 }
 
 /** For example `10.20.4.50/24`. Without a DHCP lease it reads "None". */

@@ -19,6 +19,7 @@ export const editors = {
   },
   modes: { dhcp: 'DHCP', static: 'Static' },
   optional: 'Optional',
+  subnetMask: 'Subnet mask',
   hints: {
     hostname: 'The name under which this controller appears in the list.',
     serverHost: 'The hostname or IP address of the access-control server.',

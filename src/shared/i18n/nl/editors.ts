@@ -22,6 +22,7 @@ export const editors: Translation<typeof english> = {
   },
   modes: { dhcp: 'DHCP', static: 'Statisch' },
   optional: 'Optioneel',
+  subnetMask: 'Subnetmasker',
   hints: {
     hostname: 'Onder deze naam staat de controller in de lijst.',
     serverHost: 'De hostnaam of het IP-adres van de toegangscontroleserver.',

@@ -1,0 +1,1 @@
+export { ControllerLayout as default } from '@features/overview/ControllerLayout';
