@@ -25,6 +25,7 @@ export function ConfigInput({
   index,
   change,
   onChangeText,
+  onBlur,
   ...textFieldProps
 }: ConfigInputProps): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +53,8 @@ export function ConfigInput({
         setIsTyping(true);
         onChangeText(text);
       }}
-      onBlur={() => {
+      onBlur={(event) => {
+        onBlur?.(event);
         if (isTyping) {
           setIsTyping(false);
           form.onChange(normalizeInput(form.values, field));
