@@ -29,8 +29,11 @@ type CollapsibleToolbarProps = ToolbarProps & { isCollapsed: boolean };
 
 export function Toolbar(props: CollapsibleToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { onBack, actions } = props;
+  const { title, onBack, status, actions } = props;
 
+  if (!title && !onBack && !status && !actions) {
+    return null;
+  }
   return (
     <View style={styles.toolbar}>
       {onBack && <ToolbarButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
