@@ -1,11 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useFocusEffect } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import { useCallback, useRef, useState } from 'react';
 
+import { useOpenLogin } from '@features/login/useOpenLogin';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { locateController } from '@services/history/locateController';
 import { playHaptic } from '@shared/theme/haptics';
-import { loginTargetAtom } from '@state/login';
 import { servicesAtom } from '@state/services';
 
 export interface ControllerLocator {
@@ -17,7 +17,7 @@ export interface ControllerLocator {
 /** The first half of "Check now": finds the record's controller and opens Login for it. */
 export function useControllerLocator(record: HistoryRecord): ControllerLocator {
   const { discovery } = useAtomValue(servicesAtom);
-  const setLoginTarget = useSetAtom(loginTargetAtom);
+  const openLogin = useOpenLogin();
   const [status, setStatus] = useState<ControllerLocator['status']>('idle');
   const abortControllerRef = useRef<AbortController | null>(null);
 
@@ -35,8 +35,7 @@ export function useControllerLocator(record: HistoryRecord): ControllerLocator {
     if (result.status === 'found') {
       const { name, endpoint } = result;
       setStatus('idle');
-      setLoginTarget({ mac: record.mac, name, endpoint, recordIdToCheck: record.id });
-      router.navigate('/login');
+      openLogin({ mac: record.mac, name, endpoint, recordIdToCheck: record.id });
     } else if (result.status !== 'canceled') {
       playHaptic('warning');
       setStatus(result.status);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { Linking } from 'react-native';
 
+import { useSystemSettings } from '@features/discovery/useSystemSettings';
 import type { DefaultCredential } from '@services/credentials/defaultCredential';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -25,8 +25,13 @@ function openPasswordForm(): void {
   router.navigate('/settings/default-password/edit');
 }
 
-function openSystemSettings(): void {
-  void Linking.openSettings();
+function SystemSettingsButton(): ReactNode {
+  const { t } = useTranslation();
+  const { openAppSettings } = useSystemSettings();
+
+  return (
+    <Button label={t('settings.defaultPassword.noScreenLock.action')} onPress={openAppSettings} />
+  );
 }
 
 export function DefaultPasswordScreen(): ReactNode {
@@ -49,10 +54,11 @@ function MissingCredential({ hasScreenLock }: { hasScreenLock: boolean }): React
       title={t('settings.defaultPassword.title')}
       onBack={goBack}
       footer={
-        <Button
-          label={t(`settings.defaultPassword.${reason}.action`)}
-          onPress={hasScreenLock ? openPasswordForm : openSystemSettings}
-        />
+        hasScreenLock ? (
+          <Button label={t('settings.defaultPassword.none.action')} onPress={openPasswordForm} />
+        ) : (
+          <SystemSettingsButton />
+        )
       }
     >
       <EmptyState
@@ -95,10 +101,7 @@ function StoredCredential({ credential, hasScreenLock }: StoredCredentialProps):
               onPress={openPasswordForm}
             />
           ) : (
-            <Button
-              label={t('settings.defaultPassword.noScreenLock.action')}
-              onPress={openSystemSettings}
-            />
+            <SystemSettingsButton />
           )}
           <Button
             variant="dangerText"

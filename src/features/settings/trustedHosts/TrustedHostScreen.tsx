@@ -3,10 +3,10 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
 import { formatMac } from '@controller/network/mac';
+import { formatHostKeyType } from '@features/login/formatHostKeyType';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
-import { DeviceCard } from '@shared/ui/DeviceCard';
 import { FingerprintBlock } from '@shared/ui/FingerprintBlock';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { ValueRow } from '@shared/ui/list/ValueRow';
@@ -35,7 +35,9 @@ export function TrustedHostScreen(): ReactNode {
   }
   return (
     <Screen
-      title={t('settings.trusted.detailTitle')}
+      titleVariant="large"
+      title={host.name}
+      subtitle={t('settings.trusted.detailTitle')}
       onBack={goBack}
       footer={
         <Button
@@ -45,10 +47,9 @@ export function TrustedHostScreen(): ReactNode {
         />
       }
     >
-      <DeviceCard name={host.name} details={[host.hostKeyType]} />
       <ListSection isPadded>
         <FingerprintBlock
-          label={t('settings.trusted.fingerprint')}
+          label={t('login.fingerprint', { keyType: formatHostKeyType(host.hostKeyType) })}
           fingerprint={host.fingerprintSha256}
         />
       </ListSection>
