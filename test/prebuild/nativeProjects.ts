@@ -5,12 +5,12 @@ import path from 'node:path';
 
 import { runExpo } from '../../scripts/runExpo';
 
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins'];
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
 
 /** Generates `android/` and `ios/` in a temporary directory, and returns its path. */
 export function generateNativeProjects(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'latchwire-prebuild-'));
-  for (const input of PREBUILD_INPUTS.filter(existsSync)) {
+  for (const input of PREBUILD_INPUTS) {
     cpSync(input, path.join(directory, input), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(directory, 'node_modules'));
