@@ -94,6 +94,7 @@
             <sourceRoot>${basedir}/wired-network/android/src</sourceRoot>
             <sourceRoot>${basedir}/wired-network/jvm-test</sourceRoot>
           </sourceRoots>
+          <includeTestSources>false</includeTestSources>
         </configuration>
       </plugin>
     </plugins>
