@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 import { useTranslation } from '../../i18n/useTranslation';
 import { playHaptic } from '../../theme/haptics';
-import { useToast } from '../Toast';
+import { Banner } from '../Banner';
 
 interface DeleteSheetProps {
   title: string;
@@ -23,14 +23,14 @@ export function DeleteSheet({
   failureMessage,
   onDelete,
   onClose,
+  children,
   ...sheetProps
 }: DeleteSheetProps): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
 
   function confirmDeletion(): void {
-    setIsDeleting(true);
+    setStatus('deleting');
     onDelete().then(
       () => {
         playHaptic('success');
@@ -38,8 +38,7 @@ export function DeleteSheet({
       },
       () => {
         playHaptic('error');
-        setIsDeleting(false);
-        showToast({ message: failureMessage, isError: true });
+        setStatus('failed');
       },
     );
   }
@@ -51,9 +50,12 @@ export function DeleteSheet({
       icon="trash-outline"
       tone="danger"
       confirmLabel={confirmLabel ?? t('common.delete')}
-      isConfirming={isDeleting}
+      isConfirming={status === 'deleting'}
       onConfirm={confirmDeletion}
       onCancel={() => onClose(false)}
-    />
+    >
+      {children}
+      {status === 'failed' && <Banner tone="danger" title={failureMessage} />}
+    </ConfirmSheet>
   );
 }
