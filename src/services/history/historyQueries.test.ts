@@ -1,6 +1,10 @@
 import { createHistoryRecord } from '@test/fixtures/history';
 
-import { indexLatestRecordsByMac, listUnresolvedRecords } from './historyQueries';
+import {
+  countRecordsByProfile,
+  indexLatestRecordsByMac,
+  listUnresolvedRecords,
+} from './historyQueries';
 
 const VERIFIED = createHistoryRecord({ status: 'verified' });
 const NOT_VERIFIED = createHistoryRecord({ status: 'notVerified' });
@@ -27,5 +31,16 @@ describe('indexLatestRecordsByMac', () => {
 
   it('skips a failed run', () => {
     expect(indexLatestRecordsByMac([FAILED, VERIFIED]).get(VERIFIED.mac)).toBe(VERIFIED);
+  });
+});
+
+describe('countRecordsByProfile', () => {
+  it('counts the records of a renamed profile under its newest name', () => {
+    const profile = { id: 'profile-1', name: 'Head office' };
+    const records = [profile, null, { ...profile, name: 'Office' }].map((recordProfile) =>
+      createHistoryRecord({ profile: recordProfile }),
+    );
+
+    expect(countRecordsByProfile(records)).toEqual([{ profile, recordCount: 2 }]);
   });
 });
