@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useSetAtom } from 'jotai';
 import { type ReactNode, useState } from 'react';
@@ -10,7 +10,8 @@ import { discardDraftAtom } from '@state/configDraft';
 /** While mounted, "Disconnect", Android's back button and the iOS swipe ask before they leave. */
 export function DisconnectGuard({ editCount }: { editCount: number }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The screen's own `dispatch` would add its key as `source`, which the root stack does not know.
+  const navigation = useNavigationContainerRef();
   const discardDraft = useSetAtom(discardDraftAtom);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
