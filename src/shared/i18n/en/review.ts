@@ -15,9 +15,9 @@ export const review = {
   },
   returned: {
     conflictTitle: 'Changed on the controller meanwhile',
-    conflictMessage: '%{fields}. Your changes were not applied. Check them and apply again.',
+    conflictMessage: '%{fields}. This attempt wrote nothing. Check your changes and apply again.',
     newIssueTitle: 'Check your changes again',
-    newIssueMessage: 'The last check found a new error or warning. Your changes were not applied.',
+    newIssueMessage: 'The last check found a new error or warning. This attempt wrote nothing.',
   },
   confirmWarnings: {
     title: { one: 'Apply despite this warning?', other: 'Apply despite %{count} warnings?' },

@@ -2,7 +2,7 @@ import type { apply as english } from '../en/apply';
 import type { Translation } from '../types';
 
 export const apply: Translation<typeof english> = {
-  title: 'Wijzigingen toepassen',
+  title: 'Toepassen',
   position: '%{name} · stap %{stepNumber} van %{stepCount}',
   keepConnected: 'Laat de kabel zitten en houd de app open.',
   keepAppOpen: 'Sluit de app niet af.',

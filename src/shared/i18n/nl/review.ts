@@ -19,10 +19,10 @@ export const review: Translation<typeof english> = {
   returned: {
     conflictTitle: 'Intussen gewijzigd op de controller',
     conflictMessage:
-      '%{fields}. Je wijzigingen zijn niet toegepast. Kijk ze na en pas ze opnieuw toe.',
+      '%{fields}. Deze poging heeft niets geschreven. Kijk je wijzigingen na en pas ze opnieuw toe.',
     newIssueTitle: 'Kijk je wijzigingen opnieuw na',
     newIssueMessage:
-      'De laatste controle vond een nieuwe fout of waarschuwing. Je wijzigingen zijn niet toegepast.',
+      'De laatste controle vond een nieuwe fout of waarschuwing. Deze poging heeft niets geschreven.',
   },
   confirmWarnings: {
     title: {
