@@ -37,7 +37,7 @@ export interface ControllerUplink {
 }
 
 /** `stranded`: it booted with an invalid config file and never comes online. */
-export type ControllerStatus = 'online' | 'restarting' | 'poweredOff' | 'stranded';
+type ControllerStatus = 'online' | 'restarting' | 'poweredOff' | 'stranded';
 
 export class SimulatedController implements Device, SimulatedHost {
   readonly id: string;

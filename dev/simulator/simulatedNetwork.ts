@@ -26,7 +26,7 @@ export const DEFAULT_CONDITIONS: NetworkConditions = {
   hasDhcpServer: true,
 };
 
-export type Route =
+type Route =
   { status: 'reachable'; host: SimulatedHost } | { status: 'unreachable' | 'blockedByVpn' };
 
 const SITE_DHCP_POOL_START = '10.20.4.120';

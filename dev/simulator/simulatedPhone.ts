@@ -7,14 +7,14 @@ import type {
   SharedFile,
 } from '@services/adapters';
 
-export type ScreenLock = 'none' | 'passcode' | 'biometrics';
+type ScreenLock = 'none' | 'passcode' | 'biometrics';
 
-export type PhoneAdapters = Pick<
+type PhoneAdapters = Pick<
   Adapters,
   'keyValueStorage' | 'keystore' | 'deviceAuthentication' | 'shareSheet'
 >;
 
-export type PhoneOperation = 'storageRead' | 'storageWrite' | 'keystoreWrite' | 'share';
+type PhoneOperation = 'storageRead' | 'storageWrite' | 'keystoreWrite' | 'share';
 
 const KEYSTORE_KEY_PATTERN = /^[\w.-]+$/;
 

@@ -26,7 +26,7 @@ export interface SiteOptions extends Partial<NetworkConditions>, Partial<Control
   sitePrefix?: number;
 }
 
-export interface OpenResourceCounts {
+interface OpenResourceCounts {
   probeSocketCount: number;
   /** Includes handshakes in progress. */
   sshConnectionCount: number;

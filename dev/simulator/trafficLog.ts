@@ -2,7 +2,7 @@ import type { Endpoint, HostKey } from '@controller/transports';
 
 import type { FaultKind, SshCallKind } from './faults';
 
-export interface LoginRecord {
+interface LoginRecord {
   /** The `id` of the host that received the password. */
   hostId: string;
   endpoint: Endpoint;
@@ -13,7 +13,7 @@ export interface LoginRecord {
   isAccepted: boolean;
 }
 
-export interface SshCallRecord {
+interface SshCallRecord {
   kind: SshCallKind;
   endpoint: Endpoint;
   injectedFault: FaultKind | undefined;

@@ -5,7 +5,7 @@ import type { InterfaceAddress } from '@dev/simulator/subnet';
 
 const LOOPBACK_IP = '127.0.0.1';
 
-export interface CommandLine {
+interface CommandLine {
   address: InterfaceAddress;
   port: number;
   hasMdns: boolean;

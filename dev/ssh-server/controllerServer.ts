@@ -15,7 +15,7 @@ interface ControllerServerOptions extends Omit<SshSessionOptions, 'controller'> 
   controllerOptions: ControllerOptions & { port: number; hasMdns: boolean };
 }
 
-export interface ControllerServer {
+interface ControllerServer {
   controller: SimulatedController;
   stop: () => void;
 }

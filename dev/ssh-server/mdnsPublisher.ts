@@ -3,7 +3,7 @@ import { Bonjour, type ServiceConfig } from 'bonjour-service';
 import { MDNS_SERVICE_NAME } from '@dev/simulator/firmware/doorctl';
 import type { SimulatedController } from '@dev/simulator/simulatedController';
 
-export interface MdnsPublisher {
+interface MdnsPublisher {
   /** Withdraws the last record, and announces the current one unless `controller` is offline. */
   publishController(controller: SimulatedController): void;
   stop(): void;

@@ -24,7 +24,7 @@ const ORDINARY_SERVER_SCRIPTS = {
   endlessSender: 'busybox nc -ll -p 22 -e yes',
 };
 
-export type OrdinaryServerKind = keyof typeof ORDINARY_SERVER_SCRIPTS;
+type OrdinaryServerKind = keyof typeof ORDINARY_SERVER_SCRIPTS;
 
 /** A site network. The calling process is the phone, so one testbed can run at a time. */
 export interface Testbed {

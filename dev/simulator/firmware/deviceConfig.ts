@@ -60,7 +60,7 @@ export interface Addressing extends InterfaceAddress {
   dns: string[];
 }
 
-export type ConfigFileResult =
+type ConfigFileResult =
   { status: 'valid'; config: DeviceConfig } | { status: 'invalid'; reason: string };
 
 export function parseConfigFile(content: string): ConfigFileResult {

@@ -28,7 +28,7 @@ export function awaitReply<Result>(reply: Promise<Result>, timeoutMs: number): P
   return Promise.race([reply, timeout]).finally(() => clearTimeout(timer));
 }
 
-export type CallOutcome<Result> =
+type CallOutcome<Result> =
   { status: 'replied'; reply: Result | SshError } | { status: 'silent' | 'dropped' };
 
 /** Runs `runEffect` on `host`, under the faults that act alike on every kind of call. */
