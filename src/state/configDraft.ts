@@ -62,11 +62,51 @@ export const revertFieldsAtom = atom(null, (get, set, fields: readonly InputFiel
   set(replaceDraftAtom, draft);
 });
 
-/** Puts a profile's values on top of the edits made so far. */
+interface ProfilePassword {
+  password: string;
+  passwordId: string;
+}
+
+/** Leaves a password that the user typed. A null `replacement` removes the profile's password. */
+function replaceProfilePassword(
+  entry: DraftEntry,
+  replacement: ProfilePassword | null,
+): DraftEntry {
+  if (!entry.profile?.passwordId) {
+    return entry;
+  }
+  const password = replacement?.password ?? '';
+  return {
+    ...entry,
+    draft: {
+      ...entry.draft,
+      'security.newPassword': password,
+      'security.passwordConfirmation': password,
+    },
+    profile: { ...entry.profile, passwordId: replacement?.passwordId ?? null },
+  };
+}
+
+/** Puts a profile's values on top of the edits made so far, less an earlier profile's password. */
 export const mergeProfileDraftAtom = atom(
   null,
   (get, set, profileDraft: ConfigDraft, profile: ProfileUsage) => {
-    set(currentEntryAtom, { draft: { ...get(configDraftAtom), ...profileDraft }, profile });
+    const { draft } = replaceProfilePassword(get(currentEntryAtom), null);
+    set(currentEntryAtom, { draft: { ...draft, ...profileDraft }, profile });
+  },
+);
+
+/** Updates every controller's draft, so that none sets a password that the phone no longer has. */
+export const replaceProfilePasswordAtom = atom(
+  null,
+  (get, set, profileId: string, replacement: ProfilePassword | null) => {
+    const entries = { ...get(entriesByMacAtom) };
+    for (const [mac, entry] of Object.entries(entries)) {
+      if (entry.profile?.id === profileId) {
+        entries[mac] = replaceProfilePassword(entry, replacement);
+      }
+    }
+    set(entriesByMacAtom, entries);
   },
 );
 

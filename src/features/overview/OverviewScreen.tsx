@@ -3,6 +3,8 @@ import { atom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { formatMac } from '@controller/network/mac';
+import { canUseProfileAtom } from '@features/profiles/door/doorAtoms';
+import { UseProfileButton } from '@features/profiles/UseProfileButton';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import type { Tone } from '@shared/theme/tokens';
 import { Badge } from '@shared/ui/Badge';
@@ -37,6 +39,7 @@ export function OverviewScreen(): ReactNode {
   const session = useAtomValue(sessionAtom);
   const name = useAtomValue(controllerNameAtom);
   const editCount = useAtomValue(editCountAtom);
+  const canUseProfile = useAtomValue(canUseProfileAtom);
   const clock = useControllerClock();
 
   if (!session) {
@@ -63,12 +66,17 @@ export function OverviewScreen(): ReactNode {
         />
       }
       footer={
-        hasEdits && (
-          <Button
-            label={t('review.title')}
-            count={editCount}
-            onPress={() => router.navigate('/controller/review')}
-          />
+        (hasEdits || canUseProfile) && (
+          <>
+            {hasEdits && (
+              <Button
+                label={t('review.title')}
+                count={editCount}
+                onPress={() => router.navigate('/controller/review')}
+              />
+            )}
+            {canUseProfile && <UseProfileButton clock={clock} hasEdits={hasEdits} />}
+          </>
         )
       }
     >

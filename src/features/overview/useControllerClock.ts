@@ -13,7 +13,8 @@ export interface ControllerClock {
   status: 'idle' | 'readFailed' | 'setting' | 'setFailed';
   /** Controller time minus phone time, as last measured. Null until a read succeeds. */
   offsetMs: number | null;
-  setToPhoneTime: () => Promise<void>;
+  /** Resolves with whether the controller confirmed the time. */
+  setToPhoneTime: () => Promise<boolean>;
 }
 
 /** Measures the clock on each new connection. */
@@ -38,9 +39,9 @@ export function useControllerClock(): ControllerClock {
     }
   }, [connection]);
 
-  async function setToPhoneTime(): Promise<void> {
+  async function setToPhoneTime(): Promise<boolean> {
     if (!connection) {
-      return;
+      return false;
     }
     setStatus('setting');
     const result = await synchronizeClock(connection);
@@ -52,6 +53,7 @@ export function useControllerClock(): ControllerClock {
       playHaptic('error');
       diagnostics.reportEvent('clockSetFailed', result.status);
     }
+    return result.status === 'ok';
   }
 
   return { status, offsetMs, setToPhoneTime };

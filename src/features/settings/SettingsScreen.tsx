@@ -14,7 +14,12 @@ import { SegmentedControl } from '@shared/ui/SegmentedControl';
 import { useToast } from '@shared/ui/Toast';
 import { preferencesAtom } from '@state/preferences';
 import { servicesAtom } from '@state/services';
-import { defaultCredentialAtom, historyAtom, trustedHostsAtom } from '@state/snapshots';
+import {
+  defaultCredentialAtom,
+  historyAtom,
+  profilesAtom,
+  trustedHostsAtom,
+} from '@state/snapshots';
 
 function getCredentialStatus(
   credential: DefaultCredential | null,
@@ -32,6 +37,7 @@ export function SettingsScreen(): ReactNode {
   const { language, theme, isDiagnosticsEnabled } = useAtomValue(preferencesAtom);
   const credentialStatus = getCredentialStatus(useAtomValue(defaultCredentialAtom));
   const trustedHostCount = useAtomValue(trustedHostsAtom).length;
+  const profileCount = useAtomValue(profilesAtom).length;
   const recordCount = useAtomValue(historyAtom).length;
 
   function savePreferences(changes: Partial<Preferences>): void {
@@ -80,6 +86,11 @@ export function SettingsScreen(): ReactNode {
         />
       </ListSection>
       <ListSection title={t('settings.commissioning')}>
+        <NavigationRow
+          title={t('profiles.title')}
+          value={formatNumber(profileCount)}
+          onPress={() => router.navigate('/profiles')}
+        />
         <NavigationRow
           title={t('history.title')}
           value={formatNumber(recordCount)}

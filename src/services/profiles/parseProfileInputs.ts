@@ -12,6 +12,7 @@ import { convertIpv4ToInteger, formatSubnet, isInSubnet } from '@controller/netw
 
 import { parseHostnamePrefix } from './doorHostname';
 import {
+  createInputsFromProfile,
   normalizeProfileInput,
   normalizeProfileName,
   type ProfileField,
@@ -43,7 +44,7 @@ export interface ProfileErrors {
   profileErrors: ProfileOnlyError[];
 }
 
-interface ParsedProfile {
+export interface ParsedProfile {
   settings: ProfileSettings;
   /** Null if the password fields are empty. */
   newPassword: string | null;
@@ -183,4 +184,14 @@ export function isProfileInputUnfinished(error: ProfileOnlyError, inputs: Profil
     default:
       return false;
   }
+}
+
+/** The error that the network editor would show for `address` in a controller with this profile. */
+export function findDoorAddressError(
+  profile: ProfileSettings,
+  address: string,
+): ConfigError | undefined {
+  const inputs = toFirstControllerInputs(createInputsFromProfile(profile));
+  const errors = validateInputs({ ...inputs, 'network.ip': address });
+  return errors.find(({ field }) => field === 'network.ip');
 }

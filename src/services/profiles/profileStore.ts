@@ -6,7 +6,7 @@ import type { PasswordReference } from '../credentials/passwordReference';
 import type { PasswordVault, ReadPasswordResult } from '../credentials/passwordVault';
 import type { StoredCollection } from '../storage/storedCollection';
 
-interface ProfileChanges {
+export interface ProfileChanges {
   /** Null creates a profile. */
   profileId: string | null;
   settings: ProfileSettings;

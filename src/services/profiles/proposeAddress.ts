@@ -1,6 +1,7 @@
 import type { NetworkConfig } from '@controller/config/types';
-import type { Discovery } from '@controller/discovery/types';
+import type { Discovery, DiscoverySnapshot } from '@controller/discovery/types';
 import { DEFAULT_SSH_PORT } from '@controller/network/endpoint';
+import { parseIpv4WithPrefix } from '@controller/network/ipv4Input';
 import {
   convertIntegerToIpv4,
   convertIpv4ToInteger,
@@ -18,7 +19,7 @@ const PROBE_BATCH_SIZE = 8;
 
 type AddressDiscovery = Pick<Discovery, 'getSnapshot' | 'probeEndpoint'>;
 
-interface AddressRequest {
+export interface AddressRequest {
   profile: ProfileSettings;
   /** The controller that gets the address. */
   mac: string;
@@ -48,12 +49,13 @@ function getUsableRange({ firstAddress, lastAddress, prefix }: StaticProfileNetw
   };
 }
 
-function getStaticAddressInRange({ mode, ip }: NetworkConfig, range: IntegerRange): string | null {
-  if (mode !== 'static' || ip === null || !isIpv4Address(ip)) {
-    return null;
-  }
+function isInRange(ip: string, { first, last }: IntegerRange): boolean {
   const integer = convertIpv4ToInteger(ip);
-  return integer >= range.first && integer <= range.last ? ip : null;
+  return integer >= first && integer <= last;
+}
+
+function getStaticAddressInRange({ mode, ip }: NetworkConfig, range: IntegerRange): string | null {
+  return mode === 'static' && ip !== null && isIpv4Address(ip) && isInRange(ip, range) ? ip : null;
 }
 
 /** After a run that is not verified, the controller may be at either address. */
@@ -62,11 +64,10 @@ function listRecordAddresses({ status, oldAddress, newAddress }: HistoryRecord):
 }
 
 function collectReservedAddresses(
-  discovery: AddressDiscovery,
+  { link, controllers }: DiscoverySnapshot,
   { profile, mac, records }: AddressRequest,
   { gateway, dns }: StaticProfileNetwork,
 ): Set<string | null> {
-  const { link, controllers } = discovery.getSnapshot();
   const isOtherController = (controller: { mac: string }) => controller.mac !== mac;
   return new Set([
     'ip' in link ? link.ip : null,
@@ -128,7 +129,7 @@ export async function proposeAddress(
     return { status: 'dhcp' };
   }
   const range = getUsableRange(network);
-  const reservedAddresses = collectReservedAddresses(discovery, request, network);
+  const reservedAddresses = collectReservedAddresses(discovery.getSnapshot(), request, network);
   const recordedAddresses = listCurrentRecords(request.records)
     .filter((record) => record.mac === request.mac)
     .flatMap((record) => getStaticAddressInRange(record.targetConfig.network, range) ?? []);
@@ -155,4 +156,21 @@ export async function proposeAddress(
     }
   }
   return { status: 'rangeFull' };
+}
+
+/** Why `proposeAddress` would not give the address in `input`. Null for input that is no address. */
+export function findTypedAddressWarning(
+  snapshot: DiscoverySnapshot,
+  request: AddressRequest,
+  input: string,
+): 'reserved' | 'outsideRange' | null {
+  const { network } = request.profile;
+  const address = parseIpv4WithPrefix(input).value?.ip;
+  if (network.mode === 'dhcp' || address === undefined) {
+    return null;
+  }
+  if (collectReservedAddresses(snapshot, request, network).has(address)) {
+    return 'reserved';
+  }
+  return isInRange(address, getUsableRange(network)) ? null : 'outsideRange';
 }

@@ -6,6 +6,7 @@ import { isRetryable } from '@controller/apply/attempts';
 import type { VerifiedOutcome } from '@controller/apply/types';
 import { formatEndpoint } from '@controller/network/endpoint';
 import { formatControllerAddress } from '@features/editors/fieldText';
+import { SaveAsProfileButton } from '@features/profiles/SaveAsProfileButton';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
 import { Button } from '@shared/ui/Button';
@@ -78,6 +79,7 @@ export function VerifiedResult({ outcome }: { outcome: VerifiedOutcome }): React
         )}
         <ValueRow title={t('apply.verified.time')} value={formatTime(verifiedAtMs)} />
       </ListSection>
+      <SaveAsProfileButton />
     </ResultScreen>
   );
 }
