@@ -39,7 +39,10 @@ export function createDiscovery({
     activeScan?.abortController.abort();
     activeScan = null;
     scheduler.cancelScanProbes();
-    store.updateStatus({ subnetScan: IDLE_SUBNET_SCAN });
+    // `subnetTooLarge` holds for as long as the link does.
+    if (store.getSnapshot().subnetScan.status === 'running') {
+      store.updateStatus({ subnetScan: IDLE_SUBNET_SCAN });
+    }
   }
 
   function handlePermissionDenied(): void {

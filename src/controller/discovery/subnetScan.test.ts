@@ -68,6 +68,15 @@ it('sends no probe in a subnet larger than a /24', async () => {
   expect(discovery.getSnapshot().subnetScan).toEqual({ status: 'subnetTooLarge' });
 });
 
+it('keeps reporting a subnet as too large while the scan restarts', async () => {
+  const { scanFor, discovery } = createDiscoveryFixture({ sitePrefix: 23 });
+  await scanFor(1000);
+
+  discovery.restartScan();
+
+  expect(discovery.getSnapshot().subnetScan).toEqual({ status: 'subnetTooLarge' });
+});
+
 it('reports progress once per round of probes', async () => {
   const { scanFor, discovery } = createDiscoveryFixture({ controllers: [] });
   const probedCounts = [];
