@@ -5,18 +5,21 @@ import { IconTile } from './IconTile';
 import { ListCell } from './list/ListCell';
 import { Row } from './list/Row';
 import { Text } from './Text';
+import { useCopyOnHold } from './useCopyOnHold';
 
 interface DeviceCardProps {
   name: string;
-  /** Identifiers such as the address and the MAC. */
+  /** Identifiers such as the address and the MAC. Press and hold copies them. */
   details: readonly string[];
   trailing?: ReactNode;
 }
 
 export function DeviceCard({ name, details, trailing }: DeviceCardProps): ReactNode {
+  const copyProps = useCopyOnHold(details.join(' '));
+
   return (
     <ListCell isFirst isLast>
-      <Row leading={<IconTile icon="hardware-chip-outline" />} trailing={trailing}>
+      <Row {...copyProps} leading={<IconTile icon="hardware-chip-outline" />} trailing={trailing}>
         <Text variant="headline">{name}</Text>
         <DetailLine details={details} />
       </Row>
