@@ -11,6 +11,14 @@ Object.assign(HTMLInputElement.prototype, {
   },
 });
 
+// Focusing an input in a sheet that is still off screen would scroll the sheet's container.
+Object.assign(HTMLInputElement.prototype, {
+  focus(this: HTMLInputElement) {
+    const preventScroll = this.closest('[role="dialog"]') !== null;
+    HTMLElement.prototype.focus.call(this, { preventScroll });
+  },
+});
+
 // A page has no system dialogs or keyboard to give the app's color scheme to.
 Object.assign(Appearance, { setColorScheme: () => undefined });
 
