@@ -126,7 +126,7 @@ export const states: ScreenState[] = [
         services.controllerLink.readHostKey = () => new Promise(() => undefined);
       });
       await submitLogin(app);
-      await app.getText(app.t('login.connecting', FRONT_ENTRANCE)).waitFor();
+      await app.getText(app.t('login.connecting')).waitFor();
     },
   },
   {
@@ -164,7 +164,7 @@ export const states: ScreenState[] = [
       await app.pressButton(app.t('login.submit'));
       await app.getText(app.t('login.wrongPassword')).waitFor();
       await app.pressButton(app.t('login.submit'));
-      await app.getText(app.t('login.failure.paused.title')).waitFor();
+      await app.getText(app.t('login.failure.paused.message')).waitFor();
     },
   },
   ...Object.entries({ ...FAULTS_BEFORE_TRUST, ...FAULTS_AFTER_TRUST }).map(createFailureState),

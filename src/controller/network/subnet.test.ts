@@ -4,6 +4,7 @@ import {
   formatSubnet,
   getSubnetMask,
   isInSubnet,
+  isOutsideSubnet,
   listHostAddresses,
 } from './subnet';
 
@@ -17,6 +18,16 @@ describe('isInSubnet', () => {
     ['fe80::1%eth0', 0, false],
   ])('for %s and 10.20.4.17/%d is %s', (host, prefix, expected) => {
     expect(isInSubnet(host, { ip: '10.20.4.17', prefix })).toBe(expected);
+  });
+});
+
+describe('isOutsideSubnet', () => {
+  it.each([
+    ['10.20.4.50', false],
+    ['10.20.5.50', true],
+    ['2001:db8::5', false],
+  ])('for %s and 10.20.4.17/24 is %s', (host, expected) => {
+    expect(isOutsideSubnet(host, { ip: '10.20.4.17', prefix: 24 })).toBe(expected);
   });
 });
 

@@ -17,7 +17,7 @@ import { Text } from '@shared/ui/Text';
 import { useCopyOnHold } from '@shared/ui/useCopyOnHold';
 import { wiredLinkAtom } from '@state/snapshots';
 
-import { HistoryBadge } from './HistoryBadge';
+import { ControllerBadges } from './ControllerBadges';
 import { LastSeenLabel } from './LastSeenLabel';
 
 interface ControllerRowProps {
@@ -36,6 +36,7 @@ export const ControllerRow = memo(function ControllerRow({
   const address = endpoint ? formatSshEndpoint(endpoint) : '';
   const copyProps = useCopyOnHold(address);
   const isOpenable = isSupported && endpoint !== null;
+  const textColor = isSupported ? 'text' : 'captionText';
 
   return (
     <Row
@@ -47,33 +48,28 @@ export const ControllerRow = memo(function ControllerRow({
         />
       }
       hasChevron={isOpenable}
+      trailing={!isOpenable && <View style={styles.chevronSpace} />}
       onPress={isOpenable ? () => openLogin({ mac, name, endpoint }) : undefined}
     >
-      <View style={styles.line}>
-        <Text variant="headline" color={isSupported ? 'text' : 'captionText'} style={styles.value}>
+      <View style={styles.nameLine}>
+        <Text variant="headline" color={textColor} style={styles.name}>
           {name}
         </Text>
         <LastSeenLabel lastSeenMs={lastSeenMs} isStale={isStale} />
       </View>
-      <View style={styles.line}>
-        <Text
-          variant="monoSmall"
-          color={isSupported ? 'supportingText' : 'captionText'}
-          style={styles.value}
-        >
-          {address}
-        </Text>
-        <HistoryBadge mac={mac} />
-      </View>
+      <Text variant="monoSmall" color={textColor}>
+        {address}
+      </Text>
       <DetailLine details={[model, formatMac(mac)]} />
+      {isOpenable && (
+        <ControllerBadges
+          mac={mac}
+          isInOtherSubnet={'ip' in link && isOutsideSubnet(endpoint.host, link)}
+        />
+      )}
       {!isSupported && (
         <Text variant="caption" color="captionText" style={styles.note}>
           {t('discovery.row.unsupported')}
-        </Text>
-      )}
-      {isOpenable && 'ip' in link && isOutsideSubnet(endpoint.host, link) && (
-        <Text variant="caption" color="warning" style={styles.note}>
-          {t('discovery.row.outsideSubnet')}
         </Text>
       )}
     </Row>
@@ -81,15 +77,16 @@ export const ControllerRow = memo(function ControllerRow({
 });
 
 const styles = StyleSheet.create({
-  line: {
+  nameLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: SPACING.sm,
     rowGap: 2,
-    marginBottom: 1,
+    marginBottom: 2,
   },
-  value: { maxWidth: '100%' },
+  // The last-seen label moves under the name when it would leave the name less than flexBasis.
+  name: { flexGrow: 1, flexBasis: 100 },
   note: { marginTop: SPACING.xs },
+  chevronSpace: { width: SPACING.lg },
 });

@@ -5,6 +5,7 @@ import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { filterControllers } from '@controller/discovery/filterControllers';
 import type { DiscoveredController } from '@controller/discovery/types';
+import { UnverifiedRunsBanner } from '@features/history/UnverifiedRunsBanner';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { playHaptic } from '@shared/theme/haptics';
 import { SPACING } from '@shared/theme/tokens';
@@ -26,7 +27,7 @@ import { ScanNotices } from './ScanNotices';
 import { useScanWhileFocused } from './useScanWhileFocused';
 
 export function DiscoveryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatNumber } = useTranslation();
   const { discovery } = useAtomValue(servicesAtom);
   const emptyReason = useAtomValue(emptyReasonAtom);
   const controllers = useAtomValue(controllersAtom);
@@ -63,7 +64,10 @@ export function DiscoveryScreen(): ReactNode {
             hasTopMargin={index > 0}
             title={
               controller.isSupported
-                ? t('discovery.controllerCount', { count: supportedCount })
+                ? t('discovery.controllerCount', {
+                    count: supportedCount,
+                    formattedCount: formatNumber(supportedCount),
+                  })
                 : t('discovery.otherModels')
             }
           />
@@ -93,6 +97,7 @@ export function DiscoveryScreen(): ReactNode {
         header={
           <>
             <LinkBanner />
+            <UnverifiedRunsBanner />
             <ScanNotices onConnectByAddress={openSheet} />
             {!emptyReason && (
               <View style={styles.searchLine}>

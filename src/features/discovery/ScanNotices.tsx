@@ -28,7 +28,7 @@ export function ScanNotices({ onConnectByAddress }: { onConnectByAddress: () => 
           message={t('discovery.empty.blockedByVpn.message')}
         />
       )}
-      {isSubnetTooLarge && (
+      {isSubnetTooLarge && !isListFull && (
         <Banner
           tone="neutral"
           title={t('discovery.subnetTooLarge.title')}

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SITE_PROFILE_PASSWORD, TEST_LOGIN, WRONG_PASSWORD } from '@dev/simulator/credentials';
@@ -51,6 +52,13 @@ describe('without a stored password', () => {
     await pressButtons('Trust');
 
     expect(screen).toHavePathname('/controller');
+  });
+
+  it('copies the address and the MAC on press and hold', async () => {
+    fireEvent(screen.getByText(FRONT_ENTRANCE.ip), 'longPress');
+    await advanceTime(0);
+
+    expect(setStringAsync).toHaveBeenCalledWith('10.20.4.50 02:4C:57:10:A1:3F');
   });
 
   it('shows no switch', () => {

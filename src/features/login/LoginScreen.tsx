@@ -60,7 +60,7 @@ function TargetLogin({ target }: { target: LoginTarget }): ReactNode {
       {'controller' in state && <HostKeySheets prompt={state} flow={flow} />}
       <SpinnerOverlay
         isVisible={state.status === 'connecting'}
-        label={t('login.connecting', { name })}
+        label={t('login.connecting')}
         onCancel={flow.cancelLogin}
       />
       {state.status === 'connected' && (

@@ -17,13 +17,13 @@ export function PauseBanner({ remainingSeconds }: { remainingSeconds: number }):
     <Banner
       tone="warning"
       icon="hourglass-outline"
-      title={t('login.failure.paused.title')}
+      title={t('login.pausedFor', { count: remainingSeconds })}
       message={message}
     >
       <View style={styles.progress}>
         <ProgressBar
           tone="warning"
-          label={t('login.retryIn', { count: remainingSeconds })}
+          label={t('login.failure.paused.title')}
           progress={(remainingSeconds * 1000) / LOGIN_PAUSE_MS}
         />
       </View>

@@ -7,7 +7,7 @@ export const discovery = {
   openTetheringSettings: 'Open tethering settings',
   openAppSettings: 'Open phone settings',
   openSettingsFailed: 'Could not open the settings. Open them from the home screen.',
-  controllerCount: { one: '1 controller', other: '%{count} controllers' },
+  controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Other models',
   link: {
     disconnected: 'No wired network',
@@ -29,7 +29,7 @@ export const discovery = {
     configured: 'Configured',
     notVerified: 'Not verified',
     unsupported: 'Use the desktop configuration tool for this model',
-    outsideSubnet: 'Outside the phone’s subnet',
+    outsideSubnet: 'Other subnet',
   },
   empty: {
     disconnected: {

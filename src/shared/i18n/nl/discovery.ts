@@ -10,7 +10,7 @@ export const discovery: Translation<typeof english> = {
   openTetheringSettings: 'Tethering instellen',
   openAppSettings: 'Naar telefooninstellingen',
   openSettingsFailed: 'De instellingen openen lukt niet. Open ze via het beginscherm.',
-  controllerCount: { one: '1 controller', other: '%{count} controllers' },
+  controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Andere modellen',
   link: {
     disconnected: 'Geen bekabeld netwerk',
@@ -32,7 +32,7 @@ export const discovery: Translation<typeof english> = {
     configured: 'Ingesteld',
     notVerified: 'Niet geverifieerd',
     unsupported: 'Gebruik voor dit model de configuratietool op de pc',
-    outsideSubnet: 'Buiten het subnet van je telefoon',
+    outsideSubnet: 'Ander subnet',
   },
   empty: {
     disconnected: {
@@ -43,7 +43,7 @@ export const discovery: Translation<typeof english> = {
     waitingForAddress: {
       title: 'Wachten op een adres',
       message:
-        'Dit kan een minuut duren. Komt er geen adres, probeer dan een andere poort of vraag of dit netwerk DHCP heeft.',
+        'Dit kan een minuut duren. Komt er geen adres? Probeer een andere poort of vraag of er DHCP is.',
     },
     permissionDenied: {
       title: 'Geef toegang tot het lokale netwerk',
@@ -71,12 +71,12 @@ export const discovery: Translation<typeof english> = {
   },
   noMatch: {
     title: 'Geen resultaten',
-    message: 'Probeer een deel van de naam of de laatste vier tekens van het MAC-adres.',
+    message: 'Probeer een deel van de naam of de laatste vier tekens van de MAC.',
     showAll: 'Alle controllers tonen',
   },
   subnetTooLarge: {
-    title: 'Netwerk te groot voor een scan',
-    message: 'Je ziet alleen controllers die zichzelf melden of die je eerder hebt gebruikt.',
+    title: 'Netwerk te groot voor scan',
+    message: 'Je ziet alleen controllers die zich melden of die je eerder gebruikte.',
   },
   listFull: {
     title: 'De lijst is vol',

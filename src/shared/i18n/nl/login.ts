@@ -6,14 +6,15 @@ export const login: Translation<typeof english> = {
   username: 'Gebruikersnaam',
   password: 'Wachtwoord',
   submit: 'Inloggen',
+  pausedFor: 'Inloggen kan over %{count} s',
   retryIn: 'Opnieuw over %{count} s',
-  connecting: 'Verbinden met %{name}',
+  connecting: 'Verbinding maken',
   usernameRequired: 'Vul de gebruikersnaam in',
   passwordRequired: 'Vul het wachtwoord in',
-  wrongPassword: 'Gebruikersnaam of wachtwoord klopt niet. Controleer ze en probeer het opnieuw.',
+  wrongPassword: 'Gebruikersnaam of wachtwoord klopt niet. Probeer het opnieuw.',
   wrongStoredPassword:
     'De controller weigert deze gegevens. Controleer de gebruikersnaam, of zet de schakelaar uit en typ het wachtwoord.',
-  useDefaultPassword: 'Opgeslagen standaardwachtwoord gebruiken',
+  useDefaultPassword: 'Standaardwachtwoord gebruiken',
   useProfilePassword: 'Wachtwoord van ‘%{name}’ gebruiken',
   unlockPrompt: 'Ontgrendel het opgeslagen wachtwoord voor %{name}',
   unlockHint: 'Bij het inloggen vraagt je telefoon om het te ontgrendelen.',
@@ -29,7 +30,7 @@ export const login: Translation<typeof english> = {
   keyChanged: {
     title: 'Identiteit is gewijzigd',
     message:
-      'Na een fabrieksreset is dat normaal. Anders doet een ander apparaat zich mogelijk voor als %{name}. Er is geen wachtwoord verstuurd.',
+      'Na een fabrieksreset is dat normaal. Anders is dit mogelijk niet de echte %{name}. Er is geen wachtwoord verstuurd.',
     trustedKey: 'Vertrouwd op %{date}',
     presentedKey: 'Nu aangeboden',
     disconnect: 'Verbinding verbreken',
