@@ -154,6 +154,12 @@ describe('the list', () => {
     expect(listRowNames()).toHaveLength(3);
   });
 
+  it('marks a controller outside the subnet of the phone', () => {
+    updateController(LOADING_DOCK.mac, { ipv4: '192.168.1.50' });
+
+    expect(screen.getByRole('button', { name: /Other subnet/ })).toHaveTextContent(/loading-dock/);
+  });
+
   it('counts the time since a stale controller was seen', async () => {
     updateController(LOADING_DOCK.mac, { isStale: true, lastSeenMs: Date.now() - 40_000 });
 

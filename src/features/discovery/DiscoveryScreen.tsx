@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 
 import { filterControllers } from '@controller/discovery/filterControllers';
 import type { DiscoveredController } from '@controller/discovery/types';
 import { UnverifiedRunsBanner } from '@features/history/UnverifiedRunsBanner';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { playHaptic } from '@shared/theme/haptics';
-import { SPACING } from '@shared/theme/tokens';
-import { SearchField } from '@shared/ui/field/SearchField';
 import { ListCell } from '@shared/ui/list/ListCell';
 import { SectionHeader } from '@shared/ui/list/ListSection';
 import { ListScreen } from '@shared/ui/screen/ListScreen';
@@ -24,6 +22,7 @@ import { EmptyDiscoveryActions } from './EmptyDiscoveryActions';
 import { LinkBanner } from './LinkBanner';
 import { NoSearchMatch } from './NoSearchMatch';
 import { ScanNotices } from './ScanNotices';
+import { SearchBar } from './SearchBar';
 import { useScanWhileFocused } from './useScanWhileFocused';
 
 export function DiscoveryScreen(): ReactNode {
@@ -100,22 +99,14 @@ export function DiscoveryScreen(): ReactNode {
             <UnverifiedRunsBanner />
             <ScanNotices onConnectByAddress={openSheet} />
             {!emptyReason && (
-              <View style={styles.searchLine}>
-                <View style={styles.searchField}>
-                  <SearchField
-                    label={t('discovery.search')}
-                    value={query}
-                    onChangeText={setQuery}
-                  />
-                </View>
-                <ToolbarButton icon="refresh" label={t('discovery.rescan')} onPress={restartScan} />
-              </View>
+              <SearchBar query={query} onChangeQuery={setQuery} onRescan={restartScan} />
             )}
           </>
         }
         data={[...supportedMatches, ...unsupportedMatches]}
         keyExtractor={({ mac }) => mac}
         renderItem={renderController}
+        windowSize={3}
         onRefresh={restartScan}
         emptyState={
           emptyReason ? (
@@ -138,8 +129,3 @@ export function DiscoveryScreen(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  searchField: { flex: 1 },
-});

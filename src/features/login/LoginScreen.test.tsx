@@ -1,15 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SITE_PROFILE_PASSWORD, TEST_LOGIN, WRONG_PASSWORD } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { createSimulatedPhone, type SimulatedPhone } from '@dev/simulator/simulatedPhone';
+import { loginTargetAtom } from '@state/login';
 import { type FakeServices, launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
+import { createHistoryRecord } from '@test/fixtures/history';
 import { SITE_LINK } from '@test/fixtures/siteLink';
 import { mockBackButton } from '@test/mockBackButton';
 import { pressButtons } from '@test/pressButtons';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, openRoute, renderApp } from '@test/renderApp';
 
 const CONTROLLER_ROW = /front-entrance/;
 const DEFAULT_PASSWORD_SWITCH = 'Use stored default password';
@@ -42,6 +45,20 @@ it('leads to Discovery when no controller is chosen', async () => {
   await renderApp(services, { initialUrl: '/login' });
 
   expect(screen).toHavePathname('/');
+});
+
+it('continues to the check of a history record', async () => {
+  const record = createHistoryRecord({ status: 'notVerified' });
+  jest.spyOn(services.history, 'getSnapshot').mockReturnValue([record]);
+  const store = await renderApp(services);
+  const endpoint = { host: FRONT_ENTRANCE.ip, port: 22 };
+  store.set(loginTargetAtom, { ...FRONT_ENTRANCE, endpoint, recordIdToCheck: record.id });
+  await openRoute('/login');
+
+  await submitLogin();
+  await pressButtons('Trust');
+
+  expect(screen).toHavePathname('/history/check');
 });
 
 describe('without a stored password', () => {
@@ -80,6 +97,19 @@ describe('without a stored password', () => {
     await pressButtons('Trust');
 
     expect(screen.getByHintText(/Wrong username or password/)).toHaveAccessibleName('Password');
+  });
+
+  it('aborts the attempt when the screen is left', async () => {
+    const readHostKey = jest.spyOn(services.controllerLink, 'readHostKey');
+    services.controllerLink.queueReply('readHostKey', new Promise(() => undefined));
+    await submitLogin();
+
+    act(() => router.back());
+
+    expect(readHostKey).toHaveBeenCalledWith(
+      expect.anything(),
+      expect.objectContaining({ aborted: true }),
+    );
   });
 
   it('ignores a reply that arrives after Cancel', async () => {

@@ -24,6 +24,8 @@ interface ListScreenProps<Item> extends ScreenProps {
   listFooter?: ReactElement | null;
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  /** How many screens of rows are mounted. A search keystroke can replace all of them. */
+  windowSize?: number;
 }
 
 function renderScrollView(scrollProps: ScrollViewProps): ReactElement<ScrollViewProps> {
@@ -40,6 +42,7 @@ export function ListScreen<Item>({
   listFooter,
   onRefresh,
   isRefreshing = false,
+  windowSize = 7,
   ...screenProps
 }: ListScreenProps<Item>): ReactNode {
   const { colors } = useTheme();
@@ -63,7 +66,7 @@ export function ListScreen<Item>({
           renderItem={renderItem}
           keyExtractor={keyExtractor}
           initialNumToRender={14}
-          windowSize={7}
+          windowSize={windowSize}
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           renderScrollComponent={renderScrollView}
