@@ -74,8 +74,6 @@ export const settings = {
       message: 'A controller appears here once you trust its fingerprint at your first login.',
     },
     detailTitle: 'Trusted controller',
-    fingerprint: 'SHA-256 fingerprint',
-    keyType: 'Key type',
     mac: 'MAC address',
     firstTrusted: 'Trusted on',
     lastUsed: 'Last used',

@@ -82,8 +82,6 @@ export const settings: Translation<typeof english> = {
         'Een controller verschijnt hier zodra je bij de eerste keer inloggen zijn vingerafdruk vertrouwt.',
     },
     detailTitle: 'Vertrouwde controller',
-    fingerprint: 'SHA-256-vingerafdruk',
-    keyType: 'Sleuteltype',
     mac: 'MAC-adres',
     firstTrusted: 'Vertrouwd op',
     lastUsed: 'Laatst gebruikt',
