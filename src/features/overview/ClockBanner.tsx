@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { hasExcessiveDrift } from '@controller/session/clock';
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { SPACING } from '@shared/theme/tokens';
 import { Banner } from '@shared/ui/Banner';
 import type { InlineButtonProps } from '@shared/ui/InlineButton';
+import { Text } from '@shared/ui/Text';
 
 import { useClockText } from './useClockText';
 import type { ControllerClock } from './useControllerClock';
@@ -50,8 +53,20 @@ function DriftBanner({ offsetMs, action }: DriftBannerProps): ReactNode {
       tone="warning"
       icon="time-outline"
       title={t('overview.clock.driftTitle', { drift })}
-      message={t('overview.clock.comparison', { controllerTime, phoneTime })}
       action={action}
-    />
+    >
+      <View style={styles.clocks}>
+        <Text variant="caption" color="supportingText" isTabular>
+          {t('overview.clock.controllerTime', { time: controllerTime })}
+        </Text>
+        <Text variant="caption" color="supportingText" isTabular>
+          {t('overview.clock.phoneTime', { time: phoneTime })}
+        </Text>
+      </View>
+    </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  clocks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});

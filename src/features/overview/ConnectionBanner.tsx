@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { LoginFailure } from '@controller/session/types';
 import type { Endpoint } from '@controller/transports';
 import { describeLoginFailure } from '@features/login/describeLoginFailure';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { playHaptic } from '@shared/theme/haptics';
+import { SPACING } from '@shared/theme/tokens';
 import { Banner } from '@shared/ui/Banner';
 import type { InlineButtonProps } from '@shared/ui/InlineButton';
+import { Text } from '@shared/ui/Text';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
 import { loginTargetAtom } from '@state/login';
 import { controllerNameAtom, sessionAtom } from '@state/session';
@@ -41,9 +44,11 @@ export function ConnectionBanner(): ReactNode {
       tone="warning"
       icon="lock-closed-outline"
       title={t('overview.expired.title')}
-      message={`${t('overview.expired.message')} ${t('overview.editsKept')}`}
+      message={t('overview.expired.message')}
       action={loginAction}
-    />
+    >
+      <RetentionNote />
+    </Banner>
   );
 }
 
@@ -92,8 +97,24 @@ function ConnectionLostBanner({ endpoint, loginAction }: ConnectionLostBannerPro
       tone="danger"
       icon="unlink-outline"
       title={t('overview.lost.title')}
-      message={`${failureMessage ?? t('overview.lost.message')} ${t('overview.editsKept')}`}
+      message={failureMessage ?? t('overview.lost.message')}
       action={requiresLogin ? loginAction : reconnectAction}
-    />
+    >
+      <RetentionNote />
+    </Banner>
   );
 }
+
+function RetentionNote(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Text variant="caption" color="supportingText" style={styles.note}>
+      {t('overview.editsKept')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginTop: SPACING.xs },
+});

@@ -9,13 +9,15 @@ import { ValueRow } from '@shared/ui/list/ValueRow';
 export function AccessDetails({ access }: { access: AccessUncertainty }): ReactNode {
   const { t } = useTranslation();
   const { possibleHosts, isAddressUnknown, passwordState } = access;
+  const hasOneHost = possibleHosts.length === 1 && !isAddressUnknown;
+  const firstTitle = t(hasOneHost ? 'apply.verified.address' : 'apply.access.firstHost');
 
   return (
     <ListSection title={t('apply.access.title')}>
       {possibleHosts.map((host, index) => (
         <ValueRow
           key={host}
-          title={t(index === 0 ? 'apply.access.firstHost' : 'apply.access.otherHost')}
+          title={index === 0 ? firstTitle : t('apply.access.otherHost')}
           value={host}
           isMono
           isCopyable

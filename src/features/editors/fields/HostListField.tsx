@@ -9,7 +9,7 @@ import { IconButton } from '@shared/ui/IconButton';
 import { InlineButton } from '@shared/ui/InlineButton';
 
 import { ChangeNote } from './ChangeNote';
-import { ConfigInput } from './ConfigTextField';
+import { ConfigInput } from './ConfigInput';
 import { type FieldGroupProps, listVisibleEntries } from '../fieldGroup';
 import { KEYBOARD_TYPES } from '../keyboardTypes';
 

@@ -24,7 +24,7 @@ export const editors = {
     hostname: 'The name under which this controller appears in the list.',
     serverHost: 'The hostname or IP address of the access-control server.',
     useTls: 'Encrypts the connection to the server',
-    sshEnabled: 'This app needs SSH to reach the controller',
+    sshEnabled: 'This app needs it to connect',
     newPassword: 'Leave empty to keep the current password.',
   },
   lease: {

@@ -27,7 +27,7 @@ export const editors: Translation<typeof english> = {
     hostname: 'Onder deze naam staat de controller in de lijst.',
     serverHost: 'De hostnaam of het IP-adres van de toegangscontroleserver.',
     useTls: 'Versleutelt de verbinding met de server',
-    sshEnabled: 'Deze app heeft SSH nodig om de controller te bereiken',
+    sshEnabled: 'Nodig om met deze app te verbinden',
     newPassword: 'Laat leeg om het huidige wachtwoord te houden.',
   },
   lease: {
