@@ -4,8 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { countRecordsByProfile } from '@services/history/historyQueries';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
+import { Icon } from '@shared/ui/Icon';
 import { ListSection } from '@shared/ui/list/ListSection';
-import { NavigationRow } from '@shared/ui/list/NavigationRow';
+import { Row } from '@shared/ui/list/Row';
 import { Sheet } from '@shared/ui/sheet/Sheet';
 import { historyAtom } from '@state/snapshots';
 
@@ -40,10 +41,14 @@ export function ExportButton(): ReactNode {
       >
         <ListSection>
           {scopes.map(({ profile, recordCount }) => (
-            <NavigationRow
+            <Row
               key={profile?.id ?? 'all'}
               title={profile?.name ?? t('history.export.all')}
-              value={formatNumber(recordCount)}
+              subtitle={t('history.count', {
+                count: recordCount,
+                formattedCount: formatNumber(recordCount),
+              })}
+              trailing={<Icon name="share-outline" color="accent" />}
               onPress={() => {
                 closeSheet();
                 exportHistory(profile);

@@ -8,6 +8,7 @@ import type { HistoryRecord } from '@services/history/historyRecord';
 import { searchRecords } from '@services/history/searchRecords';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { EmptySearchResult } from '@shared/ui/EmptySearchResult';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { SearchField } from '@shared/ui/field/SearchField';
 import { EmptyHistoryIllustration } from '@shared/ui/illustrations/emptyListIllustrations';
@@ -21,7 +22,6 @@ import { historyAtom } from '@state/snapshots';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { ExportButton } from './ExportButton';
-import { NoMatches } from './NoMatches';
 import { RecordRow } from './RecordRow';
 import { unresolvedRecordsAtom } from './unresolvedRecords';
 
@@ -59,6 +59,11 @@ function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNo
   const isFiltered = hasUnresolvedRecords && params.filter === 'unresolved';
   const matches = searchRecords(isFiltered ? unresolvedRecords : records, deferredQuery);
   const count = matches.length;
+
+  function showAllRecords(): void {
+    setQuery('');
+    router.setParams({ filter: 'all' });
+  }
 
   function renderRecord({ item: record, index }: ListRenderItemInfo<HistoryRecord>): ReactElement {
     const isFirstOfDay = !isSameDay(record, matches[index - 1]);
@@ -100,7 +105,14 @@ function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNo
         data={matches}
         keyExtractor={(record) => record.id}
         renderItem={renderRecord}
-        emptyState={<NoMatches />}
+        emptyState={
+          <EmptySearchResult
+            title={t('history.noMatch.title')}
+            message={t('history.noMatch.message')}
+            showAllLabel={t('history.noMatch.showAll')}
+            onShowAll={showAllRecords}
+          />
+        }
         listFooter={
           count > 0 ? (
             <SectionFooter
@@ -108,7 +120,7 @@ function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNo
             />
           ) : null
         }
-        // An export ignores the search and the filter, which a button under them would not suggest.
+        // Hidden under a partial list, because an export ignores the search and the filter.
         footer={query === '' && !isFiltered && <ExportButton />}
       />
       {recordToDelete && (

@@ -3,7 +3,7 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { formatEndpoint } from '@controller/network/endpoint';
-import { formatControllerAddress } from '@features/editors/fieldText';
+import { formatControllerAddress, formatFieldLabels } from '@features/editors/fieldText';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { EmptyState } from '@shared/ui/EmptyState';
@@ -76,7 +76,9 @@ function CheckResult({ record }: { record: HistoryRecord }): ReactNode {
   const { state } = controls;
   const name = record.targetConfig.network.hostname;
   const title = t(`history.check.${state.status}.title`);
-  useAnnouncement(title);
+  const fields = formatFieldLabels(t, state.status === 'mismatch' ? state.differingFields : []);
+  const message = t(`history.check.${state.status}.message`, { name, fields });
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <Screen footer={<CheckActions {...controls} onOpenOverview={openOverview} />}>
@@ -84,7 +86,7 @@ function CheckResult({ record }: { record: HistoryRecord }): ReactNode {
         graphic={GRAPHICS[state.status]}
         titleVariant="largeTitle"
         title={title}
-        message={t(`history.check.${state.status}.message`, { name })}
+        message={message}
       />
       {state.status === 'mismatch' && (
         <Differences

@@ -82,7 +82,7 @@ interface StoredCredentialProps {
 }
 
 function StoredCredential({ credential, hasScreenLock }: StoredCredentialProps): ReactNode {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const { defaultCredential } = useAtomValue(servicesAtom);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const { isInvalidated, updatedAtMs } = credential.passwordReference;
@@ -126,10 +126,7 @@ function StoredCredential({ credential, hasScreenLock }: StoredCredentialProps):
             }
           />
         )}
-        <ValueRow
-          title={t('settings.defaultPassword.storedAt')}
-          value={formatDateTime(updatedAtMs)}
-        />
+        <ValueRow title={t('settings.defaultPassword.storedAt')} value={formatDate(updatedAtMs)} />
       </ListSection>
       {isDeleteSheetOpen && (
         <DeleteSheet

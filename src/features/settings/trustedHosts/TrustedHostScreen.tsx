@@ -16,7 +16,7 @@ import { trustedHostsAtom } from '@state/snapshots';
 import { ForgetHostSheet } from './ForgetHostSheet';
 
 export function TrustedHostScreen(): ReactNode {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const { mac } = useLocalSearchParams<{ mac: string }>();
   const hosts = useAtomValue(trustedHostsAtom);
   // In state, so that a forgotten host stays on the screen while that slides away.
@@ -61,9 +61,9 @@ export function TrustedHostScreen(): ReactNode {
         )}
         <ValueRow
           title={t('settings.trusted.firstTrusted')}
-          value={formatDateTime(host.firstTrustedMs)}
+          value={formatDate(host.firstTrustedMs)}
         />
-        <ValueRow title={t('settings.trusted.lastUsed')} value={formatDateTime(host.lastUsedMs)} />
+        <ValueRow title={t('settings.trusted.lastUsed')} value={formatDate(host.lastUsedMs)} />
       </ListSection>
       {isForgetSheetOpen && <ForgetHostSheet host={host} onClose={closeForgetSheet} />}
     </Screen>

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { filterControllers } from '@controller/discovery/filterControllers';
 import { formatMac } from '@controller/network/mac';
-import { NoMatches } from '@features/history/NoMatches';
+import { NoSearchMatch } from '@features/discovery/NoSearchMatch';
 import type { TrustedHost } from '@services/trustedHosts';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -55,7 +55,7 @@ export function TrustedHostsScreen(): ReactNode {
         }
         emptyState={
           hosts.length > 0 ? (
-            <NoMatches />
+            <NoSearchMatch onShowAll={() => setQuery('')} />
           ) : (
             <EmptyState
               graphic={<EmptyTrustedListIllustration />}

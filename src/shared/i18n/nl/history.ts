@@ -12,8 +12,9 @@ export const history: Translation<typeof english> = {
       'Elke keer dat je instellingen toepast, legt Latchwire hier de controller en het resultaat vast.',
   },
   noMatch: {
-    title: 'Geen resultaten',
-    message: 'Controleer de spelling of zoek op een korter deel.',
+    title: 'Geen registratie gevonden',
+    message: 'Probeer een deel van de hostnaam, de profielnaam, het adres of de MAC.',
+    showAll: 'Alle registraties tonen',
   },
   statuses: { verified: 'Geverifieerd', notVerified: 'Niet geverifieerd', failed: 'Mislukt' },
   dhcp: 'DHCP',
@@ -98,13 +99,13 @@ export const history: Translation<typeof english> = {
     address: 'Adres',
     mismatch: {
       title: 'Instellingen wijken af',
-      message: '%{name} heeft niet alle instellingen van deze wijziging.',
+      message: 'Niet zoals bedoeld op %{name}: %{fields}.',
       expected: 'Bedoeld',
       active: 'Actief',
       passwordInactive: 'De controller heeft nog een ander wachtwoord.',
-      restartTitle: 'Een herstart kan ze alsnog activeren',
+      restartTitle: 'Een herstart kan de wijziging alsnog activeren',
       restartMessage:
-        'Ze staan mogelijk al op de controller. Pas ze opnieuw toe via het overzicht, of herstart hem en controleer opnieuw. Wijken ze dan nog af, markeer de wijziging dan als mislukt.',
+        'De instellingen staan mogelijk al op de controller. Pas ze opnieuw toe via het overzicht, of herstart hem en controleer opnieuw. Wijken ze dan nog af, markeer de wijziging dan als mislukt.',
       markFailed: 'Markeren als mislukt',
       markedFailed: 'Gemarkeerd als mislukt',
     },

@@ -22,7 +22,7 @@ export const settings: Translation<typeof english> = {
     cancel: 'Verder bewerken',
   },
   defaultPassword: {
-    title: 'Standaardwachtwoord',
+    title: 'Standaard\u00ADwachtwoord',
     status: { none: 'Geen', stored: 'Opgeslagen', invalidated: 'Opnieuw invoeren' },
     none: {
       title: 'Nog geen wachtwoord',
@@ -42,7 +42,7 @@ export const settings: Translation<typeof english> = {
       action: 'Naar telefooninstellingen',
     },
     invalidated: {
-      title: 'Voer het wachtwoord opnieuw in',
+      title: 'Het wachtwoord is vervallen',
       message:
         'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Op je controllers is niets veranderd.',
       action: 'Opnieuw invoeren',
