@@ -1,5 +1,5 @@
-import { useAtomValue } from 'jotai';
 import { openSettings } from 'expo-linking';
+import { useAtomValue } from 'jotai';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { useToast } from '@shared/ui/Toast';
