@@ -1,6 +1,6 @@
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ListCell } from './list/ListCell';
 import { RadioRow } from './list/RadioRow';
@@ -19,10 +19,11 @@ declare module '@react-native-segmented-control/segmented-control' {
   }
 }
 
-// The font file has one weight. With the library's default bold, Android uses the system font.
 const SEGMENT_FONT = {
-  fontFamily: FONT_FAMILY.semibold,
+  // On iOS the library needs the PostScript name. With an alias it also drops the selected color.
+  fontFamily: Platform.OS === 'ios' ? 'Inter-SemiBold' : FONT_FAMILY.semibold,
   fontSize: 14,
+  // The font file has one weight. With the library's default bold, Android uses the system font.
   fontWeight: 'normal',
 } as const;
 
