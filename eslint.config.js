@@ -50,6 +50,7 @@ module.exports = defineConfig([
     'artifacts',
     'android',
     'ios',
+    'modules/*/android/build',
   ]),
   expoConfig,
   prettierConfig,
