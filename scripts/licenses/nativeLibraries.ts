@@ -7,7 +7,7 @@ function defineLibrary(name: string, license: string, ...textNames: string[]): L
 
 const SWIFT_LICENSE = 'Apache-2.0 WITH Swift-exception';
 
-/** What ships through Gradle, CocoaPods or Swift Package Manager, or inside an npm package. */
+/** What ships through Gradle, CocoaPods or SwiftPM, inside an npm package, or as an asset. */
 export const NATIVE_LIBRARIES: readonly LicenseSource[] = [
   // modules/ssh-client on Android
   defineLibrary('JSch', 'BSD-3-Clause AND ISC', 'jsch', 'jzlib', 'jbcrypt'),
@@ -27,6 +27,8 @@ export const NATIVE_LIBRARIES: readonly LicenseSource[] = [
   // react-native-zeroconf
   defineLibrary('mDNSResponder', 'Apache-2.0', 'apache-2.0'),
   defineLibrary('RxDNSSD', 'Apache-2.0', 'apache-2.0'),
+  // assets/fonts
+  { name: 'JetBrains Mono', license: 'OFL-1.1', filePaths: ['assets/fonts/OFL.txt'] },
   // @expo/vector-icons
   defineLibrary('Ionicons', 'MIT', 'ionicons'),
   // react-native

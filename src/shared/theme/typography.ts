@@ -1,9 +1,10 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import JetBrainsMono_700Bold from '../../../assets/fonts/JetBrainsMono-Bold.ttf';
+import JetBrainsMono_400Regular from '../../../assets/fonts/JetBrainsMono-Regular.ttf';
 
 export const FONT_ASSETS = {
   Inter_400Regular,
@@ -21,9 +22,6 @@ export const FONT_FAMILY = {
   monoBold: 'JetBrainsMono_700Bold',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-// The font's contextual ligatures would merge the `::` of an address or the `++` of a fingerprint.
-const MONO: TextStyle = { fontFamily: FONT_FAMILY.mono, fontVariant: ['no-contextual'] };
-
 export const TEXT_STYLES = StyleSheet.create({
   largeTitle: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   title: { fontFamily: FONT_FAMILY.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
@@ -33,10 +31,10 @@ export const TEXT_STYLES = StyleSheet.create({
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILY.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONT_FAMILY.semibold, fontSize: 12, lineHeight: 16 },
-  mono: { ...MONO, fontSize: 16, lineHeight: 24 },
-  monoSmall: { ...MONO, fontSize: 14, lineHeight: 20 },
-  monoSmallBold: { ...MONO, fontFamily: FONT_FAMILY.monoBold, fontSize: 14, lineHeight: 20 },
-  monoCaption: { ...MONO, fontSize: 12, lineHeight: 18 },
+  mono: { fontFamily: FONT_FAMILY.mono, fontSize: 16, lineHeight: 24 },
+  monoSmall: { fontFamily: FONT_FAMILY.mono, fontSize: 14, lineHeight: 20 },
+  monoSmallBold: { fontFamily: FONT_FAMILY.monoBold, fontSize: 14, lineHeight: 20 },
+  monoCaption: { fontFamily: FONT_FAMILY.mono, fontSize: 12, lineHeight: 18 },
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -50,5 +50,5 @@ const useStyles = createStyles(({ colors }) => ({
     fontFamily: FONT_FAMILY.regular,
     fontSize: TEXT_STYLES.body.fontSize,
   },
-  mono: { fontFamily: FONT_FAMILY.mono, fontVariant: TEXT_STYLES.mono.fontVariant },
+  mono: { fontFamily: FONT_FAMILY.mono },
 }));
