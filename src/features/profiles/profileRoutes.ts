@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
+import type { ProfileField } from '@services/profiles/profileInputs';
 import type { SiteProfile } from '@services/profiles/siteProfile';
 import { profilesAtom } from '@state/snapshots';
 
@@ -9,8 +10,8 @@ export function openProfile(id: string): void {
   router.navigate({ pathname: '/profiles/[id]', params: { id } });
 }
 
-export function openProfileForm(id: string): void {
-  router.navigate({ pathname: '/profiles/[id]/edit', params: { id } });
+export function openProfileForm(id: string, focusedField?: ProfileField): void {
+  router.navigate({ pathname: '/profiles/[id]/edit', params: { id, focus: focusedField } });
 }
 
 /** The profile that the route names. A deleted one stays while its screen slides away. */

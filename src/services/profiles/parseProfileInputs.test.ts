@@ -1,7 +1,11 @@
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 
-import { isProfileInputUnfinished, parseProfileInputs } from './parseProfileInputs';
+import {
+  findDoorAddressError,
+  isProfileInputUnfinished,
+  parseProfileInputs,
+} from './parseProfileInputs';
 import { createInputsFromProfile } from './profileInputs';
 
 const SETTINGS = createProfileSettings();
@@ -73,4 +77,15 @@ it.each([
   const [error] = parseProfileInputs(inputs, []).error.profileErrors;
 
   expect(isProfileInputUnfinished(error, inputs)).toBe(expected);
+});
+
+describe('findDoorAddressError', () => {
+  it.each([
+    ['10,20,4,061', undefined],
+    ['', 'required'],
+    ['10.20.4.1', 'addressIsGateway'],
+    ['10.20.4.255', 'broadcastAddress'],
+  ])('for %j returns the code %j', (address, expectedCode) => {
+    expect(findDoorAddressError(SETTINGS, address)?.code).toBe(expectedCode);
+  });
 });

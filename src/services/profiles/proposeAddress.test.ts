@@ -4,7 +4,7 @@ import { createConfig } from '@test/fixtures/createConfig';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 import { createHistoryRecord } from '@test/fixtures/history';
 
-import { proposeAddress } from './proposeAddress';
+import { findTypedAddressWarning, proposeAddress } from './proposeAddress';
 
 const OWN_MAC = '024C57200001';
 const OTHER_CONTROLLER = { name: 'lobby', mac: '024C5710B207', ip: '10.20.4.60' };
@@ -164,5 +164,19 @@ describe('a controller that is configured again', () => {
 
   it('gets its recorded address back after a factory reset', async () => {
     expect(await runProposal({ records: [ownRecord] })).toMatchObject({ address: '10.20.4.75' });
+  });
+});
+
+describe('findTypedAddressWarning', () => {
+  it.each([
+    ['10.20.4.61', null],
+    ['10.20.4.', null],
+    ['10.20.4.60', 'reserved'],
+    [' 10,20,4,060 ', 'reserved'],
+    ['10.20.4.100', 'outsideRange'],
+  ])('for %j returns %j', (input, expectedWarning) => {
+    const request = { ...REQUEST, records: [createHistoryRecord()] };
+
+    expect(findTypedAddressWarning(discovery.getSnapshot(), request, input)).toBe(expectedWarning);
   });
 });

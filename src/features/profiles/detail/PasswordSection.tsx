@@ -73,7 +73,7 @@ function PasswordRow({ profile }: { profile: SiteProfile }): ReactNode {
       titleColor="warning"
       subtitle={t(`settings.defaultPassword.${reason}.message`)}
       hasChevron={hasScreenLock}
-      onPress={hasScreenLock ? () => openProfileForm(id) : undefined}
+      onPress={hasScreenLock ? () => openProfileForm(id, 'security.newPassword') : undefined}
     />
   );
 }

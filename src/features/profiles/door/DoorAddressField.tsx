@@ -30,10 +30,10 @@ interface AddressInputProps extends DoorFieldProps {
 }
 
 interface DoorAddressFieldProps extends Omit<AddressInputProps, 'network'> {
-  onEditProfile: () => void;
+  onEditRange: () => void;
 }
 
-export function DoorAddressField({ onEditProfile, ...props }: DoorAddressFieldProps): ReactNode {
+export function DoorAddressField({ onEditRange, ...props }: DoorAddressFieldProps): ReactNode {
   const { t } = useTranslation();
   const { typedAddress } = useAtomValue(doorInputsAtom);
   const { network } = props.request.profile;
@@ -54,7 +54,7 @@ export function DoorAddressField({ onEditProfile, ...props }: DoorAddressFieldPr
           tone="warning"
           title={t('profiles.door.rangeFull.title')}
           message={t('profiles.door.rangeFull.message', { firstAddress, lastAddress })}
-          action={{ label: t('profiles.detail.edit'), onPress: onEditProfile }}
+          action={{ label: t('profiles.detail.edit'), onPress: onEditRange }}
         />
       )}
     </>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
-import { InlineButton } from '@shared/ui/InlineButton';
 
 import type { DoorFailure } from './useDoorSubmission';
 
@@ -16,15 +15,10 @@ const TITLE_KEYS = {
 
 interface DoorFailureBannerProps {
   failure: DoorFailure;
-  onEditProfile: () => void;
   onSkipPassword: () => void;
 }
 
-export function DoorFailureBanner({
-  failure,
-  onEditProfile,
-  onSkipPassword,
-}: DoorFailureBannerProps): ReactNode {
+export function DoorFailureBanner({ failure, onSkipPassword }: DoorFailureBannerProps): ReactNode {
   const { t } = useTranslation();
   const skipAction = { label: t('profiles.door.submitWithoutPassword'), onPress: onSkipPassword };
 
@@ -34,13 +28,6 @@ export function DoorFailureBanner({
       title={t(TITLE_KEYS[failure])}
       message={t(`profiles.door.failures.${failure}`)}
       action={failure === 'clockNotSet' ? undefined : skipAction}
-    >
-      {failure === 'invalidated' && (
-        <InlineButton
-          label={t('settings.defaultPassword.invalidated.action')}
-          onPress={onEditProfile}
-        />
-      )}
-    </Banner>
+    />
   );
 }

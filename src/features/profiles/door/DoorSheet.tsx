@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
 import type { ControllerClock } from '@features/overview/useControllerClock';
+import type { ProfileField } from '@services/profiles/profileInputs';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
 import { Sheet } from '@shared/ui/sheet/Sheet';
@@ -45,9 +46,9 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
   const submitWithPassword = (): void => submitDoor({ isPasswordSkipped: false });
   const fieldProps = { request, status, onSubmit: submitWithPassword };
 
-  function editProfile(): void {
+  function editProfile(focusedField: ProfileField): void {
     onClose();
-    openProfileForm(profile.id);
+    openProfileForm(profile.id, focusedField);
   }
 
   if (isChoosingProfile) {
@@ -71,11 +72,18 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
       onDismiss={onClose}
       footer={
         <>
-          <Button
-            label={t('profiles.door.submit')}
-            isLoading={isSubmitting}
-            onPress={submitWithPassword}
-          />
+          {status === 'invalidated' ? (
+            <Button
+              label={t('settings.defaultPassword.invalidated.action')}
+              onPress={() => editProfile('security.newPassword')}
+            />
+          ) : (
+            <Button
+              label={t('profiles.door.submit')}
+              isLoading={isSubmitting}
+              onPress={submitWithPassword}
+            />
+          )}
           {hasOtherProfiles && (
             <Button
               variant="secondary"
@@ -89,12 +97,15 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
       }
     >
       <DoorNameField {...fieldProps} />
-      <DoorAddressField {...fieldProps} proposal={proposal} onEditProfile={editProfile} />
+      <DoorAddressField
+        {...fieldProps}
+        proposal={proposal}
+        onEditRange={() => editProfile('profile.lastAddress')}
+      />
       {isClockSuspect(clock) && <ClockCheckbox offsetMs={clock.offsetMs} />}
       {status !== 'editing' && status !== 'submitting' && status !== 'invalid' && (
         <DoorFailureBanner
           failure={status}
-          onEditProfile={editProfile}
           onSkipPassword={() => submitDoor({ isPasswordSkipped: true })}
         />
       )}

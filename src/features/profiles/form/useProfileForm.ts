@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { ConfigError } from '@controller/config/issues';
 import { getInputName, listInputNames } from '@features/editors/fieldGroup';
+import { useRouteFocus } from '@features/editors/useRouteFocus';
 import { useHasScreenLock } from '@features/settings/defaultPassword/useHasScreenLock';
 import {
   type ParsedProfile,
@@ -72,6 +73,7 @@ export function useProfileForm(
   const values = hasScreenLock ? inputs : { ...inputs, ...EMPTY_PASSWORD_INPUTS };
   const inputNames = listInputNames(values, listTextFields(values, hasScreenLock));
   const chain = useFieldChain(inputNames);
+  useRouteFocus(chain);
   const result = parseProfileInputs(values, takenNames);
   const { configErrors = [], profileErrors = [] } = result.error ?? {};
   const invalidInputNames = new Set([

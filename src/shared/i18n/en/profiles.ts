@@ -120,7 +120,7 @@ export const profiles = {
       canceled: 'Nothing has changed. Continue again to unlock it, or skip the new password.',
       noScreenLock: 'Set one to unlock this profile’s password, or skip the new password.',
       invalidated:
-        'Your phone erased it because its fingerprints, face unlock or screen lock changed. Enter it again, or skip the new password.',
+        'Your phone’s biometrics or screen lock changed. Enter the password again, or skip it.',
       unreadable: 'Nothing has changed. Try again, or skip the new password.',
       clockNotSet: 'Check the connection and try again, or clear the checkbox to go on without it.',
     },

@@ -130,7 +130,7 @@ export const profiles: Translation<typeof english> = {
       noScreenLock:
         'Stel die in om het wachtwoord van dit profiel te ontgrendelen, of sla het nieuwe wachtwoord over.',
       invalidated:
-        'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Voer het opnieuw in of sla het over.',
+        'De vergrendeling van je telefoon is gewijzigd. Voer het wachtwoord opnieuw in of sla het over.',
       unreadable: 'Er is niets gewijzigd. Probeer het opnieuw of sla het nieuwe wachtwoord over.',
       clockNotSet:
         'Controleer de verbinding en probeer het opnieuw, of haal het vinkje weg om toch verder te gaan.',
