@@ -35,6 +35,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'specs', testDir: 'e2e/specs' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.benchmark.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
   ],
 });
