@@ -1,5 +1,5 @@
 import { useCalendars } from 'expo-localization';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { parseTimeZone, searchTimeZones } from '@controller/config/timeZones';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -33,7 +33,7 @@ export function TimeZonePicker({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const phoneZone = useCalendars()[0].timeZone ?? '';
-  const zones = listZones(query, [phoneZone, selectedZone]);
+  const zones = listZones(useDeferredValue(query), [phoneZone, selectedZone]);
 
   return (
     <ListScreen
