@@ -1,17 +1,15 @@
-import type { AnnouncedIdentity, Discovery } from '../discovery/types';
+import type { Discovery } from '../discovery/types';
 import { CONNECT_TIMEOUT_MS } from '../protocol/timeouts';
 import type { Endpoint } from '../transports';
 import { computeFingerprint, type ComputeSha256 } from './hostKeyTrust';
 import { createLoginThrottle } from './loginThrottle';
-import type { ControllerLink, ControllerLogin, LoginFailure } from './types';
+import type { BannerResult, ControllerLink, ControllerLogin } from './types';
 
 interface LoginDependencies {
   controllerLink: ControllerLink;
   discovery: Discovery;
   computeSha256: ComputeSha256;
 }
-
-type BannerResult = { status: 'ok'; identity: AnnouncedIdentity } | { status: LoginFailure };
 
 /** Create one per app: the login pause lives in it, and must outlive the Login screen. */
 export function createControllerLogin({
@@ -44,6 +42,7 @@ export function createControllerLogin({
   }
 
   return {
+    checkBanner,
     getPauseEndMs: throttle.getPauseEndMs,
 
     async inspectEndpoint(endpoint, expectedMac, signal) {

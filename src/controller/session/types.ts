@@ -116,6 +116,8 @@ export type LoginFailure =
   /** Login to this MAC is paused after three rejected passwords. Nothing was sent. */
   | 'paused';
 
+export type BannerResult = { status: 'ok'; identity: AnnouncedIdentity } | { status: LoginFailure };
+
 export interface InspectedController {
   identity: AnnouncedIdentity;
   hostKey: HostKey;
@@ -126,7 +128,13 @@ export type InspectionResult = ({ status: 'ok' } & InspectedController) | { stat
 
 /** Login in two steps, with the trust decision between them. No connection stays open meanwhile. */
 export interface ControllerLogin {
-  /** Reads the banner, then the host key. With an `expectedMac` of null, any controller matches. */
+  /** With an `expectedMac` of null, any supported controller matches. */
+  checkBanner(
+    endpoint: Endpoint,
+    expectedMac: string | null,
+    signal: AbortSignal,
+  ): Promise<BannerResult>;
+  /** Checks the banner, then reads the host key. */
   inspectEndpoint(
     endpoint: Endpoint,
     expectedMac: string | null,

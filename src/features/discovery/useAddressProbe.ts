@@ -36,7 +36,7 @@ export function useAddressProbe(onFound: (target: LoginTarget) => void): Address
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setProbe({ status: 'probing' });
-    const banner = await controllerLogin.inspectEndpoint(endpoint, null, signal);
+    const banner = await controllerLogin.checkBanner(endpoint, null, signal);
     if (signal.aborted) {
       return;
     }
