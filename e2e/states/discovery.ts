@@ -8,6 +8,7 @@ import {
 import type { SiteOptions } from '@dev/simulator/simulatedSite';
 import { createHistoryRecord } from '@test/fixtures/history';
 
+import { launchWithHistory } from '../flows/history';
 import type { AppDriver } from '../harness/AppDriver';
 import type { ScreenState } from '../harness/stateCatalog';
 
@@ -98,18 +99,10 @@ export const states: ScreenState[] = [
   {
     name: 'history-marks',
     async open(app) {
-      const records = [
-        createHistoryRecord(),
-        createHistoryRecord({ id: 'record-2', mac: LOADING_DOCK.mac, status: 'notVerified' }),
-      ];
-      await app.launch({
-        beforeStart: () =>
-          app.control(({ phone }, storedRecords) => {
-            for (const data of storedRecords) {
-              phone.storedValues.set(`history.${data.id}`, JSON.stringify({ version: 1, data }));
-            }
-          }, records),
-      });
+      await launchWithHistory(app, [
+        createHistoryRecord({ status: 'notVerified' }),
+        createHistoryRecord({ id: 'record-2', mac: LOADING_DOCK.mac }),
+      ]);
       await app.getText(app.t('discovery.row.configured')).waitFor();
     },
   },

@@ -19,17 +19,19 @@ export function StoredPasswordSwitches({
   onSelect,
 }: StoredPasswordSwitchesProps): ReactNode {
   const { t } = useTranslation();
+  const invalidatedHint = storedPasswords.some(({ isInvalidated }) => isInvalidated)
+    ? t('login.invalidatedHint')
+    : undefined;
 
   if (storedPasswords.length === 0) {
     return null;
   }
   return (
-    <ListSection footer={selectedSource ? t('login.unlockHint') : undefined}>
+    <ListSection footer={selectedSource ? t('login.unlockHint') : invalidatedHint}>
       {storedPasswords.map(({ source, label, isInvalidated }) => (
         <SwitchRow
           key={source}
           title={label}
-          subtitle={isInvalidated ? t('login.invalidatedHint') : undefined}
           isDisabled={isInvalidated}
           isChecked={source === selectedSource}
           onChange={(isChecked) => onSelect(isChecked ? source : null)}

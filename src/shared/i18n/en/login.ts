@@ -8,14 +8,14 @@ export const login = {
   connecting: 'Connecting',
   usernameRequired: 'Enter the username',
   passwordRequired: 'Enter the password',
-  wrongPassword: 'Wrong username or password. Check both and try again.',
+  wrongPassword: 'Wrong username or password. Try again.',
   wrongStoredPassword:
     'The controller rejected this login. Check the username, or turn the switch off and type the password.',
   useDefaultPassword: 'Use stored default password',
   useProfilePassword: 'Use password of “%{name}”',
   unlockPrompt: 'Unlock the stored password for %{name}',
   unlockHint: 'Your phone asks you to unlock it when you log in.',
-  invalidatedHint: 'Store it again in Settings.',
+  invalidatedHint: 'Store the erased password again in Settings.',
   storeHint: 'You can store a default password in Settings.',
   fingerprint: 'SHA-256 fingerprint · %{keyType}',
   firstContact: {

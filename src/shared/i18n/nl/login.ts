@@ -18,7 +18,7 @@ export const login: Translation<typeof english> = {
   useProfilePassword: 'Wachtwoord van ‘%{name}’ gebruiken',
   unlockPrompt: 'Ontgrendel het opgeslagen wachtwoord voor %{name}',
   unlockHint: 'Bij het inloggen vraagt je telefoon om het te ontgrendelen.',
-  invalidatedHint: 'Sla het opnieuw op in Instellingen.',
+  invalidatedHint: 'Sla het gewiste wachtwoord opnieuw op in Instellingen.',
   storeHint: 'In Instellingen kun je een standaardwachtwoord opslaan.',
   fingerprint: 'SHA-256-vingerafdruk · %{keyType}',
   firstContact: {
