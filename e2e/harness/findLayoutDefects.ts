@@ -57,7 +57,8 @@ export function findLayoutDefects(): string[] {
     const canBreakAnywhere = getComputedStyle(element).fontFamily.includes('Mono');
     return [...node.textContent!.matchAll(/[\p{L}\d]+/gu)].flatMap(({ 0: word, index }) => {
       const range = new Range();
-      range.setStart(node, index);
+      // Chromium counts the hyphen that it draws for a soft hyphen as part of the next character.
+      range.setStart(node, node.textContent![index - 1] === '\u00AD' ? index + 1 : index);
       range.setEnd(node, index + word.length);
       return [
         isOverflowing(element, range.getBoundingClientRect()) &&
