@@ -98,7 +98,15 @@ describe('the comparison', () => {
     expect(getRecord()).toMatchObject({ status: 'verified', newAddress: '10.20.4.113' });
   });
 
-  it('names a differing field with both values', async () => {
+  it('names the differing fields in its summary', async () => {
+    const { runCheck } = await renderUnverifiedRun({ activeConfig: RUN.previousConfig });
+
+    await runCheck();
+
+    expect(screen.getByText('Not as intended on front-entrance: IP address.')).toBeOnTheScreen();
+  });
+
+  it('lists both values of a differing field', async () => {
     const { runCheck } = await renderUnverifiedRun({ activeConfig: RUN.previousConfig });
 
     await runCheck();
