@@ -70,7 +70,7 @@ export const apply = {
     title: 'Controller configured',
     sameAddress: '%{name} runs the new configuration, and every setting matches.',
     newAddress: '%{name} is back at its new address, and every setting matches.',
-    exceptSshTitle: 'Configured, except for SSH',
+    exceptSshTitle: 'Configured except SSH',
     exceptSsh: 'Every other setting of %{name} is verified.',
     address: 'Address',
     time: 'Verified',
