@@ -1,5 +1,7 @@
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
+import { advanceTimersUntil, resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
+import { launchServices } from '@test/launchServices';
 
 import {
   applySnapshotAtom,
@@ -102,14 +104,39 @@ describe('the history', () => {
     ]);
   });
 
-  it('gets one record for each write', async () => {
+  it('keeps one record for a run that is retried', async () => {
     const { site, store } = await createSessionStore();
     site.failNextCall('upload');
     await applyDraft(store, SERVER_DRAFT);
 
     await store.set(retryApplyAtom);
 
-    expect(store.get(historyAtom)).toMatchObject([{ status: 'verified' }, { status: 'failed' }]);
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'verified' }]);
+  });
+
+  it('keeps the old address and the password change of an earlier attempt', async () => {
+    const { site, store } = await createSessionStore();
+    site.injectFault({ kind: 'ignoredField', field: 'server.port' });
+    await applyDraft(store, { ...SERVER_DRAFT, ...ADDRESS_DRAFT, ...PASSWORD_DRAFT });
+
+    await resolveWithTimers(store.set(retryApplyAtom));
+
+    expect(store.get(historyAtom)).toMatchObject([
+      { status: 'verified', oldAddress: '10.20.4.50', hasNewPassword: true },
+    ]);
+  });
+
+  it('has an interrupted record when the app is killed during a retry', async () => {
+    const { site, phone, store } = await createSessionStore();
+    site.failNextCall('upload');
+    await applyDraft(store, ADDRESS_DRAFT);
+    site.injectFault({ kind: 'silence', callKind: 'move' });
+    void store.set(retryApplyAtom);
+    await advanceTimersUntil(() => site.getPendingFaults().length === 0);
+
+    const { history } = await launchServices({ phone });
+
+    expect(history.getSnapshot()).toMatchObject([{ status: 'notVerified', isInterrupted: true }]);
   });
 
   it('has a failed run as not verified when a restart may still activate it', async () => {

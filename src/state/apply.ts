@@ -20,7 +20,7 @@ const applyRunAtom = atom<ApplyRun | null>(null);
 /** The progress and outcome of the latest run. It stays while the result screen slides away. */
 export const applySnapshotAtom = atom<ApplySnapshot | null>(null);
 
-/** The history record of the latest run's last write. */
+/** The history record of the latest run. Null until its first write. */
 export const applyRecordIdAtom = atom<string | null>(null);
 
 export const isAttemptRunningAtom = atom(
@@ -92,8 +92,13 @@ export const startApplyAtom = atom(
       draft: get(configDraftAtom),
       confirmedWarnings,
       async onBeforeWrite(plannedWrite) {
-        const runStart = { ...plannedWrite, identity, endpoint, profile };
-        set(applyRecordIdAtom, await services.history.recordRunStart(runStart));
+        const recordId = get(applyRecordIdAtom);
+        if (recordId === null) {
+          const runStart = { ...plannedWrite, identity, endpoint, profile };
+          set(applyRecordIdAtom, await services.history.recordRunStart(runStart));
+        } else {
+          await services.history.recordRetry(recordId, plannedWrite);
+        }
       },
     });
     set(stopMonitorAtom);

@@ -43,6 +43,8 @@ const DEFAULT_PASSWORD_STATES: Record<HistoryStatus, PasswordState> = {
 export interface HistoryStore extends SnapshotSource<readonly HistoryRecord[]> {
   /** Await it before the write. Resolves with the id of a record that is `notVerified`. */
   recordRunStart(run: RunStart): Promise<string>;
+  /** Await it before a retry's write. The record is `notVerified` again until the next outcome. */
+  recordRetry(recordId: string, plannedWrite: PlannedWrite): Promise<void>;
   /** A later outcome replaces an earlier one. Does nothing if the record was deleted. */
   recordRunOutcome(recordId: string, outcome: RunOutcome): Promise<void>;
   /** Adds a finished run to the profile that was saved from its controller. */
@@ -105,6 +107,12 @@ export function createHistoryStore(
       }));
       return id;
     },
+    recordRetry: (recordId, { targetConfig }) =>
+      updateRecord(
+        recordId,
+        (record) =>
+          record && { ...record, finishedAtMs: null, status: 'notVerified', targetConfig },
+      ),
     recordRunOutcome: (recordId, { status, newAddress, passwordState }) =>
       updateRecord(
         recordId,
