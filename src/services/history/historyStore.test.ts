@@ -25,6 +25,20 @@ describe('recordRunStart', () => {
     expect(history.getSnapshot()).toMatchObject([{ status: 'notVerified', isInterrupted: false }]);
   });
 
+  it('leaves no record when the password assignment cannot be stored', async () => {
+    const { keyValueStorage } = phone.adapters;
+    jest
+      .spyOn(keyValueStorage, 'setItem')
+      .mockResolvedValueOnce(undefined)
+      .mockRejectedValueOnce(new Error('storage is full'));
+    const profile = { id: 'profile-1', name: 'Head office', passwordId: 'password-1' };
+
+    const recordId = history.recordRunStart(createRunStart({ profile, hasNewPassword: true }));
+
+    await expect(recordId).rejects.toThrow('storage is full');
+    expect(history.getSnapshot()).toEqual([]);
+  });
+
   it('leaves an interrupted record with both addresses when the app is killed', async () => {
     await history.recordRunStart(createRunStart());
 

@@ -74,6 +74,10 @@ export function createHistoryStore(
     }
   }
 
+  function deleteRecord(recordId: string): Promise<void> {
+    return records.updateItem(recordId, () => null);
+  }
+
   return {
     ...records.source,
     async recordRunStart({
@@ -104,7 +108,11 @@ export function createHistoryStore(
         targetConfig,
         hasNewPassword,
         profilePasswordId: profile?.passwordId ?? null,
-      }));
+      })).catch(async (error: unknown) => {
+        // The run now writes nothing, so a record that is already stored must not ask for a check.
+        await deleteRecord(id);
+        throw error;
+      });
       return id;
     },
     recordRetry: (recordId, { targetConfig }) =>
@@ -131,7 +139,7 @@ export function createHistoryStore(
         recordId,
         (record) => record && { ...record, profile, profilePasswordId: profile.passwordId },
       ),
-    deleteRecord: (recordId) => records.updateItem(recordId, () => null),
+    deleteRecord,
     clearHistory: () => records.removeItems(() => true),
   };
 }
