@@ -150,6 +150,26 @@ describe('the history', () => {
     expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
   });
 
+  it('has a partly applied run as not verified, because a restart may move the controller', async () => {
+    const { site, store } = await createSessionStore();
+    site.injectFault({ kind: 'ignoredField', field: 'network.ip' });
+
+    await applyDraft(store, { ...SERVER_DRAFT, ...ADDRESS_DRAFT });
+
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
+  });
+
+  it('has a run that failed to turn SSH off as not verified', async () => {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('apply');
+
+    await applyDraft(store, { 'security.sshEnabled': false }, [
+      { field: 'security.sshEnabled', code: 'sshDisabled' },
+    ]);
+
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
+  });
+
   it('reports an outcome that it could not store', async () => {
     const { services, store } = await createSessionStore();
     jest

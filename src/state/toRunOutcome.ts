@@ -6,9 +6,11 @@ export function toRunOutcome(
   outcome: VerifiedOutcome | FailedOutcome | NotVerifiedOutcome,
 ): RunOutcome {
   if (outcome.status === 'verified') {
-    return { status: 'verified', newAddress: outcome.activeConfig.network.ip };
+    // `unconfirmed` counts as verified: if SSH did go off, no later check could settle the record.
+    const status = outcome.sshState === 'stillOn' ? 'notVerified' : 'verified';
+    return { status, newAddress: outcome.activeConfig.network.ip, passwordState: 'new' };
   }
   // A config that a restart may still activate needs a later check at both addresses.
-  const isSettled = outcome.status === 'failed' && outcome.controllerState !== 'mayApplyAtRestart';
+  const isSettled = outcome.status === 'failed' && outcome.controllerState === 'unchanged';
   return { status: isSettled ? 'failed' : 'notVerified', passwordState: outcome.passwordState };
 }
