@@ -86,7 +86,13 @@ export function startHeadlessApp(): HeadlessApp {
       const confirmedWarnings = parseConfigDraft(session.activeConfig, draft, link).warnings;
       const run = createApplyRun(
         { controllerLink, discovery },
-        { session, draft, confirmedWarnings, onBeforeWrite: () => Promise.resolve() },
+        {
+          session,
+          draft,
+          confirmedWarnings,
+          hasUnverifiedRun: false,
+          onBeforeWrite: () => Promise.resolve(),
+        },
       );
       signal.addEventListener('abort', () => run.dispose());
       return run;

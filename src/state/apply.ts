@@ -11,7 +11,7 @@ import {
   updateDraftAtom,
 } from './configDraft';
 import { servicesAtom } from './services';
-import { sessionAtom, toSessionBase } from './session';
+import { sessionAtom, toSessionBase, unresolvedRecordAtom } from './session';
 import { setConnectedSessionAtom, setLostSessionAtom, stopMonitorAtom } from './sessionActions';
 import { toRunOutcome } from './toRunOutcome';
 
@@ -91,6 +91,7 @@ export const startApplyAtom = atom(
       session: { ...credentials, endpoint, mac: identity.mac, connection, activeConfig },
       draft: get(configDraftAtom),
       confirmedWarnings,
+      hasUnverifiedRun: get(unresolvedRecordAtom) !== null,
       async onBeforeWrite(plannedWrite) {
         const recordId = get(applyRecordIdAtom);
         if (recordId === null) {

@@ -7,6 +7,9 @@ import type {
   ControllerIdentity,
 } from '@controller/session/types';
 import type { Endpoint } from '@controller/transports';
+import { listUnresolvedRecords } from '@services/history/historyQueries';
+
+import { historyAtom } from './snapshots';
 
 interface SessionBase {
   identity: ControllerIdentity;
@@ -60,6 +63,12 @@ export const activeConfigAtom = atom((get) => get(sessionAtom)?.activeConfig ?? 
 export const controllerNameAtom = atom(
   (get) => get(activeConfigAtom)?.network.hostname || (get(sessionAtom)?.identity.name ?? ''),
 );
+
+/** The latest run on the session's controller that still needs a check. */
+export const unresolvedRecordAtom = atom((get) => {
+  const mac = get(sessionAtom)?.identity.mac;
+  return listUnresolvedRecords(get(historyAtom)).find((record) => record.mac === mac) ?? null;
+});
 
 /** Leaves out the connection and the credentials. */
 export function toSessionBase({ identity, endpoint, activeConfig }: Session): SessionBase {

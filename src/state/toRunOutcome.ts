@@ -11,6 +11,8 @@ export function toRunOutcome(
     return { status, newAddress: outcome.activeConfig.network.ip, passwordState: 'new' };
   }
   // A config that a restart may still activate needs a later check at both addresses.
-  const isSettled = outcome.status === 'failed' && outcome.controllerState === 'unchanged';
+  const isSettled =
+    outcome.status === 'failed' &&
+    (outcome.controllerState === 'unchanged' || outcome.controllerState === 'earlierRunUnverified');
   return { status: isSettled ? 'failed' : 'notVerified', passwordState: outcome.passwordState };
 }

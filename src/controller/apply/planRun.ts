@@ -17,7 +17,7 @@ export interface RunPlan {
 
 /** Plans what is still needed to get from the session's active config to `requestedConfig`. */
 export function planRun(
-  { session, isWriteBackSent }: RunState,
+  { session, isWriteBackSent, hasUnverifiedRun }: RunState,
   requestedConfig: ControllerConfig,
 ): RunPlan {
   const previousConfig = session.activeConfig;
@@ -30,8 +30,9 @@ export function planRun(
   const change = { previousConfig, targetConfig };
 
   const stepNames: ApplyStepName[] = ['validate'];
-  // After a write-back the target can be active and yet not stored, and a restart would undo it.
-  if (diffConfigs(previousConfig, targetConfig).length > 0 || isWriteBackSent) {
+  // The target can be active and yet not stored, and a restart would then undo it.
+  const isFileUncertain = isWriteBackSent || hasUnverifiedRun;
+  if (diffConfigs(previousConfig, targetConfig).length > 0 || isFileUncertain) {
     stepNames.push('write', 'activate');
   }
   if (isReconnectRequired(change)) {

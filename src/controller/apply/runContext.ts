@@ -20,6 +20,8 @@ export interface RunState {
   settleDeadlineMs: number;
   /** True when the file may hold the previous config again, whichever config is active. */
   isWriteBackSent: boolean;
+  /** True while the file may hold the config of an earlier run that is not verified. */
+  hasUnverifiedRun: boolean;
   isPartlyApplied: boolean;
   /** Set during a reconnect. */
   stopReconnect: (() => void) | null;
@@ -51,6 +53,7 @@ export function createRunContext(
       storedChange: null,
       settleDeadlineMs: 0,
       isWriteBackSent: false,
+      hasUnverifiedRun: request.hasUnverifiedRun,
       isPartlyApplied: false,
       stopReconnect: null,
     },

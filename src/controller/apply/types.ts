@@ -34,6 +34,8 @@ export interface ApplyRequest {
   draft: ConfigDraft;
   /** The warnings of `parseConfigDraft` that the user confirmed. */
   confirmedWarnings: readonly { field: InputField; code: string }[];
+  /** True when an earlier run on this controller is not verified, so its config may be stored. */
+  hasUnverifiedRun: boolean;
   /** Awaited at the end of each Validate that leads to a write. If it rejects, nothing is written. */
   onBeforeWrite: (plannedWrite: PlannedWrite) => Promise<void>;
 }
@@ -89,6 +91,8 @@ export type ApplyFailureCode =
 export type ControllerState =
   /** The old config is active, and stays so after a restart. */
   | 'unchanged'
+  /** This run changed nothing. An earlier run's config may be stored, and a restart loads it. */
+  | 'earlierRunUnverified'
   /** The old config was active when last read. The new one may be stored, and a restart loads it. */
   | 'mayApplyAtRestart'
   /** The controller activated only some of the new settings. A restart may activate the rest. */

@@ -25,5 +25,8 @@ export async function undoStoredChange(state: RunState): Promise<ControllerState
   if (state.isPartlyApplied) {
     return 'partlyApplied';
   }
-  return state.storedChange ? 'mayApplyAtRestart' : 'unchanged';
+  if (state.storedChange) {
+    return 'mayApplyAtRestart';
+  }
+  return state.hasUnverifiedRun ? 'earlierRunUnverified' : 'unchanged';
 }

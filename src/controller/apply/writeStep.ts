@@ -23,6 +23,7 @@ export async function runWriteStep(
   }
   if (write.status === 'ok') {
     state.isWriteBackSent = false;
+    state.hasUnverifiedRun = false;
     progress.setStepStatus('write', 'ok');
     return { status: 'stored' };
   }

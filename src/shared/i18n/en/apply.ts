@@ -116,6 +116,11 @@ export const apply = {
       title: 'The controller is unchanged',
       message: 'It keeps its old settings, also after a restart.',
     },
+    earlierRunUnverified: {
+      title: 'An earlier change may apply at restart',
+      message:
+        'Nothing was changed this time, but the history has a change to this controller that is not verified.',
+    },
     mayApplyAtRestart: {
       title: 'The new settings may apply at restart',
       message:

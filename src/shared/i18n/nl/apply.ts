@@ -125,6 +125,11 @@ export const apply: Translation<typeof english> = {
       title: 'De controller is niet gewijzigd',
       message: 'Hij houdt zijn oude instellingen, ook na een herstart.',
     },
+    earlierRunUnverified: {
+      title: 'Een herstart kan een eerdere wijziging activeren',
+      message:
+        'Er is nu niets gewijzigd, maar in de geschiedenis staat een wijziging van deze controller die niet is geverifieerd.',
+    },
     mayApplyAtRestart: {
       title: 'Een herstart kan de nieuwe instellingen activeren',
       message:

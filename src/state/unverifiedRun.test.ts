@@ -1,0 +1,61 @@
+/** What the session does after the user has left the result of a run that is not verified. */
+
+import { TEST_LOGIN } from '@dev/simulator/credentials';
+import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
+import { resolveWithTimers } from '@test/advanceTimers';
+import { createSessionStore } from '@test/createSessionStore';
+import { createPasswordDraft, DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
+
+import { applySnapshotAtom, leaveApplyAtom, startApplyAtom } from './apply';
+import { discardDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';
+import { historyAtom } from './snapshots';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function applyAndLeave(store, draft) {
+  store.set(updateDraftAtom, draft);
+  await resolveWithTimers(store.set(startApplyAtom, store.get(parsedDraftAtom).warnings));
+  store.set(leaveApplyAtom);
+  return store.get(applySnapshotAtom).outcome;
+}
+
+describe('with a new address that is stored and not active', () => {
+  async function createStoreWithStoredAddress() {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('apply');
+    site.injectFault({ kind: 'error', callKind: 'upload', callIndex: 1 });
+    await applyAndLeave(store, DRAFTS.address);
+    store.set(discardDraftAtom);
+    return { site, store };
+  }
+
+  it('a run whose write fails says that a restart may still activate it', async () => {
+    const { site, store } = await createStoreWithStoredAddress();
+    site.failNextCall('upload');
+
+    const outcome = await applyAndLeave(store, DRAFTS.server);
+
+    expect(outcome.controllerState).toBe('earlierRunUnverified');
+    expect(store.get(historyAtom)).toMatchObject([{ status: 'failed' }, { status: 'notVerified' }]);
+  });
+
+  it('a run that writes the active config back reports an unchanged controller', async () => {
+    const { site, store } = await createStoreWithStoredAddress();
+    site.failNextCall('apply');
+
+    const outcome = await applyAndLeave(store, DRAFTS.server);
+
+    expect(outcome.controllerState).toBe('unchanged');
+  });
+
+  it('a run whose target is active already replaces the stored config', async () => {
+    const { site, store } = await createStoreWithStoredAddress();
+
+    await applyAndLeave(store, createPasswordDraft(TEST_LOGIN.password));
+
+    const storedConfig = JSON.parse(site.getController(FRONT_ENTRANCE.mac).readConfigFile());
+    expect(storedConfig.network.ip).toBe(OLD_IP);
+    expect(store.get(historyAtom)[0].status).toBe('verified');
+  });
+});
