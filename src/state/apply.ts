@@ -7,7 +7,6 @@ import {
   configDraftAtom,
   discardDraftAtom,
   draftProfileAtom,
-  revertFieldsAtom,
   updateDraftAtom,
 } from './configDraft';
 import { servicesAtom } from './services';
@@ -123,6 +122,12 @@ export const retryApplyAtom = atom(null, async (get, set) => {
 
 export const stopReconnectAtom = atom(null, (get) => get(applyRunAtom)?.stopWaiting());
 
+const getUnverifiedPasswordAtom = atom(null, (get) => {
+  const outcome = get(applySnapshotAtom)?.outcome;
+  const isUnverified = outcome && 'passwordState' in outcome && outcome.passwordState === 'either';
+  return isUnverified ? get(configDraftAtom)['security.newPassword'] : undefined;
+});
+
 /** Ends the run and returns its session: `connected`, or `lost` if no connection is open. */
 export const leaveApplyAtom = atom(null, (get, set) => {
   const run = get(applyRunAtom);
@@ -138,13 +143,10 @@ export const leaveApplyAtom = atom(null, (get, set) => {
     credentials: { hostKey, username, password },
   };
   set(applyRunAtom, null);
-  if (get(configDraftAtom)['security.newPassword'] === password) {
-    set(revertFieldsAtom, ['security.newPassword', 'security.passwordConfirmation']);
-  }
   if (connection) {
     set(setConnectedSessionAtom, { ...session, connection });
   } else {
-    set(setLostSessionAtom, session);
+    set(setLostSessionAtom, { ...session, unverifiedPassword: set(getUnverifiedPasswordAtom) });
   }
 });
 

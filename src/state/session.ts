@@ -35,6 +35,8 @@ interface ApplyingSession extends SessionBase {
 export interface LostSession extends SessionBase {
   status: 'lost';
   credentials: SessionCredentials;
+  /** The new password of a run that is not verified. The controller may have either one. */
+  unverifiedPassword?: string;
 }
 
 /** The password has been discarded, so the user must log in again. */

@@ -1,16 +1,30 @@
 import { atom } from 'jotai';
 
 import { monitorConnection } from '@controller/session/connectionMonitor';
-import type { ControllerConnection, LoginFailure, RequestFailure } from '@controller/session/types';
+import type {
+  ConnectResult,
+  ControllerConnection,
+  ControllerLink,
+  LoginFailure,
+  RequestFailure,
+} from '@controller/session/types';
 import type { Subscription } from '@controller/transports';
+import { locateController } from '@services/history/locateController';
 
-import { discardDraftAtom, restoreDraftAtom, startDraftExpiryAtom } from './configDraft';
+import {
+  configDraftAtom,
+  discardDraftAtom,
+  restoreDraftAtom,
+  revertFieldsAtom,
+  startDraftExpiryAtom,
+} from './configDraft';
 import { controllerLoginAtom } from './login';
 import { servicesAtom } from './services';
 import {
   connectionAtom,
   sessionAtom,
   toSessionBase,
+  unresolvedRecordAtom,
   type ConnectedSession,
   type LostSession,
   type SessionCredentials,
@@ -37,9 +51,12 @@ export const startMonitorAtom = atom(null, (get, set) => {
 
 export const setConnectedSessionAtom = atom(
   null,
-  (_get, set, session: Omit<ConnectedSession, 'status'>) => {
+  (get, set, session: Omit<ConnectedSession, 'status'>) => {
     set(sessionAtom, { ...session, status: 'connected' });
     set(restoreDraftAtom);
+    if (get(configDraftAtom)['security.newPassword'] === session.credentials.password) {
+      set(revertFieldsAtom, ['security.newPassword', 'security.passwordConfirmation']);
+    }
     set(startMonitorAtom);
   },
 );
@@ -114,10 +131,43 @@ export const readActiveConfigAtom = atom(null, async (get, set): Promise<'ok' | 
   return result.status;
 });
 
+/** Updates the endpoint of a lost session whose controller an unverified run may have moved. */
+const locateSessionAtom = atom(null, async (get, set, signal: AbortSignal) => {
+  const session = get(sessionAtom);
+  const record = get(unresolvedRecordAtom);
+  if (session?.status !== 'lost' || !record) {
+    return;
+  }
+  const location = await locateController(get(servicesAtom).discovery, record, signal);
+  if (location.status === 'found' && get(sessionAtom) === session) {
+    set(sessionAtom, { ...session, endpoint: location.endpoint });
+  }
+});
+
+type PasswordLogin = ConnectResult & { password: string };
+
+/** Not `authenticateUser`: only a password that was rejected at Login counts toward its pause. */
+async function reopenConnection(
+  controllerLink: ControllerLink,
+  { identity, endpoint, credentials, unverifiedPassword }: LostSession,
+  signal: AbortSignal,
+): Promise<PasswordLogin> {
+  async function tryPassword(password: string): Promise<PasswordLogin> {
+    const parameters = { ...credentials, password, endpoint, mac: identity.mac };
+    return { ...(await controllerLink.openConnection(parameters, signal)), password };
+  }
+
+  const login = await tryPassword(unverifiedPassword ?? credentials.password);
+  return login.status === 'authenticationFailed' && unverifiedPassword !== undefined
+    ? tryPassword(credentials.password)
+    : login;
+}
+
 /** Reopens a lost session with its pinned host key, and reads the active config again. */
 export const reconnectSessionAtom = atom(
   null,
   async (get, set, signal: AbortSignal): Promise<'connected' | LoginFailure> => {
+    await set(locateSessionAtom, signal);
     const session = get(sessionAtom);
     if (session?.status !== 'lost') {
       return 'canceled';
@@ -131,18 +181,21 @@ export const reconnectSessionAtom = atom(
     if (inspection.status !== 'ok') {
       return inspection.status;
     }
-    // Not `authenticateUser`: only a password that was rejected at Login counts toward its pause.
-    const { controllerLink } = get(servicesAtom);
-    const login = await controllerLink.openConnection({ ...credentials, endpoint, mac }, signal);
+    const login = await reopenConnection(get(servicesAtom).controllerLink, session, signal);
     if (login.status !== 'connected') {
       return login.status;
     }
-    const { connection } = login;
+    const { connection, password } = login;
     if (get(sessionAtom) !== session) {
       connection.close();
       return 'canceled';
     }
-    set(setConnectedSessionAtom, { ...session, identity: connection.identity, connection });
+    set(setConnectedSessionAtom, {
+      ...toSessionBase(session),
+      identity: connection.identity,
+      credentials: { ...credentials, password },
+      connection,
+    });
     await set(readActiveConfigAtom);
     return 'connected';
   },

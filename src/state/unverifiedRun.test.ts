@@ -1,13 +1,15 @@
 /** What the session does after the user has left the result of a run that is not verified. */
 
-import { TEST_LOGIN } from '@dev/simulator/credentials';
+import { NEW_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
 import { createPasswordDraft, DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
 
 import { applySnapshotAtom, leaveApplyAtom, startApplyAtom } from './apply';
-import { discardDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';
+import { configDraftAtom, discardDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';
+import { sessionAtom } from './session';
+import { reconnectSessionAtom } from './sessionActions';
 import { historyAtom } from './snapshots';
 
 beforeEach(() => jest.useFakeTimers());
@@ -57,5 +59,61 @@ describe('with a new address that is stored and not active', () => {
     const storedConfig = JSON.parse(site.getController(FRONT_ENTRANCE.mac).readConfigFile());
     expect(storedConfig.network.ip).toBe(OLD_IP);
     expect(store.get(historyAtom)[0].status).toBe('verified');
+  });
+});
+
+describe('reconnectSessionAtom', () => {
+  /** Another host key answers during the run, so the run cannot verify what it activated. */
+  async function createLostStore(draft) {
+    const { site, store } = await createSessionStore();
+    site.injectFault({ kind: 'otherHostKey', callKind: 'openConnection' });
+    await applyAndLeave(store, draft);
+    return { site, store, controller: site.getController(FRONT_ENTRANCE.mac) };
+  }
+
+  function reconnectSession(store) {
+    return resolveWithTimers(store.set(reconnectSessionAtom, new AbortController().signal));
+  }
+
+  it.each([
+    ['a new address', DRAFTS.address],
+    ['an address from DHCP', DRAFTS.dhcp],
+    ['a new password', DRAFTS.password],
+    ['a new address and password', { ...DRAFTS.address, ...DRAFTS.password }],
+  ])('reaches a controller that took %s', async (_title, draft) => {
+    const { site, store, controller } = await createLostStore(draft);
+    site.clearFaults();
+
+    await reconnectSession(store);
+
+    expect(store.get(sessionAtom)).toMatchObject({
+      status: 'connected',
+      endpoint: { host: controller.address.ip },
+      credentials: { password: controller.password },
+    });
+  });
+
+  it('falls back to the old password', async () => {
+    const { site, store, controller } = await createLostStore(DRAFTS.password);
+    site.clearFaults();
+    controller.setPassword(TEST_LOGIN.password);
+
+    expect(await reconnectSession(store)).toBe('connected');
+    expect(store.get(configDraftAtom)['security.newPassword']).toBe(NEW_PASSWORD);
+  });
+
+  it('removes the password that the controller accepts from the draft', async () => {
+    const { site, store } = await createLostStore(DRAFTS.password);
+    site.clearFaults();
+
+    await reconnectSession(store);
+
+    expect(store.get(configDraftAtom)).toEqual({});
+  });
+
+  it('keeps the host key pinned at the new address', async () => {
+    const { store } = await createLostStore(DRAFTS.address);
+
+    expect(await reconnectSession(store)).toBe('hostKeyMismatch');
   });
 });
