@@ -1,8 +1,9 @@
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
+import { resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
 
 import { enterBackgroundAtom, enterForegroundAtom } from './appLifecycle';
-import { applySnapshotAtom, startApplyAtom } from './apply';
+import { applySnapshotAtom, leaveApplyAtom, retryApplyAtom, startApplyAtom } from './apply';
 import { configDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';
 import { sessionAtom } from './session';
 
@@ -103,9 +104,46 @@ describe('an apply run that outlasts the background timeout', () => {
     expect(store.get(applySnapshotAtom).outcome.status).toBe('verified');
   });
 
+  it('leaves an expired session', async () => {
+    const { store } = await finishRunInBackground();
+    store.set(enterForegroundAtom);
+
+    store.set(leaveApplyAtom);
+
+    expect(store.get(sessionAtom).status).toBe('expired');
+  });
+
   it('has its connection closed when it ends', async () => {
     const { site } = await finishRunInBackground();
 
     expect(site.countOpenResources().sshConnectionCount).toBe(0);
+  });
+});
+
+describe('a failed run whose result stays open past the background timeout', () => {
+  async function suspendOnResult() {
+    const { site, store } = await createSessionStore();
+    site.failNextCall('upload');
+    store.set(updateDraftAtom, { 'server.port': '8443' });
+    await store.set(startApplyAtom, []);
+    suspendApp(store, BACKGROUND_TIMEOUT_MS);
+    return store;
+  }
+
+  it('leaves an expired session', async () => {
+    const store = await suspendOnResult();
+
+    store.set(leaveApplyAtom);
+
+    expect(store.get(sessionAtom).status).toBe('expired');
+  });
+
+  it('leaves a connected session after a retry', async () => {
+    const store = await suspendOnResult();
+    await resolveWithTimers(store.set(retryApplyAtom));
+
+    store.set(leaveApplyAtom);
+
+    expect(store.get(sessionAtom).status).toBe('connected');
   });
 });

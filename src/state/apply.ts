@@ -11,7 +11,12 @@ import {
 } from './configDraft';
 import { servicesAtom } from './services';
 import { sessionAtom, toSessionBase, unresolvedRecordAtom } from './session';
-import { setConnectedSessionAtom, setLostSessionAtom, stopMonitorAtom } from './sessionActions';
+import {
+  expireSessionAtom,
+  setConnectedSessionAtom,
+  setLostSessionAtom,
+  stopMonitorAtom,
+} from './sessionActions';
 import { toRunOutcome } from './toRunOutcome';
 
 const applyRunAtom = atom<ApplyRun | null>(null);
@@ -28,6 +33,14 @@ export const isAttemptRunningAtom = atom(
 
 /** Set by the background timeout, which never cuts an attempt short. */
 const isCloseDeferredAtom = atom(false);
+
+/** True from the background timeout until the next attempt. */
+const isRunExpiredAtom = atom(false);
+
+const expireRunAtom = atom(null, (get, set) => {
+  get(applyRunAtom)?.getSession().connection?.close();
+  set(isRunExpiredAtom, true);
+});
 
 const reportOutcomeAtom = atom(null, (get, _set, outcome: ApplyOutcome) => {
   const { diagnostics } = get(servicesAtom);
@@ -69,7 +82,7 @@ const finishAttemptAtom = atom(null, async (get, set, run: ApplyRun, outcome: Ap
     }
   }
   if (get(isCloseDeferredAtom)) {
-    run.getSession().connection?.close();
+    set(expireRunAtom);
   }
   set(reportOutcomeAtom, outcome);
   await set(recordOutcomeAtom, run, outcome);
@@ -105,6 +118,7 @@ export const startApplyAtom = atom(
     set(sessionAtom, { ...toSessionBase(session), status: 'applying' });
     set(applyRunAtom, run);
     set(applyRecordIdAtom, null);
+    set(isRunExpiredAtom, false);
     set(hasRecordUpdateFailedAtom, false);
     set(applySnapshotAtom, run.getSnapshot());
     run.addSnapshotListener(() => set(applySnapshotAtom, run.getSnapshot()));
@@ -116,6 +130,7 @@ export const startApplyAtom = atom(
 export const retryApplyAtom = atom(null, async (get, set) => {
   const run = get(applyRunAtom);
   if (run && !get(isAttemptRunningAtom)) {
+    set(isRunExpiredAtom, false);
     await set(finishAttemptAtom, run, await run.retry());
   }
 });
@@ -128,7 +143,7 @@ const getUnverifiedPasswordAtom = atom(null, (get) => {
   return isUnverified ? get(configDraftAtom)['security.newPassword'] : undefined;
 });
 
-/** Ends the run and returns its session: `connected`, or `lost` if no connection is open. */
+/** Ends the run and returns its session: `connected`, `lost` without a connection, or `expired`. */
 export const leaveApplyAtom = atom(null, (get, set) => {
   const run = get(applyRunAtom);
   const identity = get(sessionAtom)?.identity;
@@ -148,6 +163,9 @@ export const leaveApplyAtom = atom(null, (get, set) => {
   } else {
     set(setLostSessionAtom, { ...session, unverifiedPassword: set(getUnverifiedPasswordAtom) });
   }
+  if (get(isRunExpiredAtom)) {
+    set(expireSessionAtom);
+  }
 });
 
 /** The password with which the run last logged in. Null without a run. */
@@ -164,7 +182,7 @@ export const closeRunConnectionAtom = atom(null, (get, set) => {
   if (get(isAttemptRunningAtom)) {
     set(isCloseDeferredAtom, true);
   } else {
-    get(applyRunAtom)?.getSession().connection?.close();
+    set(expireRunAtom);
   }
 });
 
