@@ -58,6 +58,8 @@ export const setConnectedSessionAtom = atom(
       set(revertFieldsAtom, ['security.newPassword', 'security.passwordConfirmation']);
     }
     set(startMonitorAtom);
+    // A write that lost its connection leaves this file behind, with any new password in it.
+    void session.connection.removeTemporaryFile();
   },
 );
 

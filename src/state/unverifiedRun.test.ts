@@ -1,10 +1,12 @@
 /** What the session does after the user has left the result of a run that is not verified. */
 
+import { TEMPORARY_CONFIG_PATH } from '@controller/protocol/commands';
 import { NEW_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
 import { createPasswordDraft, DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
+import { startTestSession } from '@test/startTestSession';
 
 import { applySnapshotAtom, leaveApplyAtom, startApplyAtom } from './apply';
 import { configDraftAtom, discardDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';
@@ -116,4 +118,19 @@ describe('reconnectSessionAtom', () => {
 
     expect(await reconnectSession(store)).toBe('hostKeyMismatch');
   });
+});
+
+it('removes the temporary file of an interrupted write at the next login', async () => {
+  const { site, store } = await createSessionStore();
+  const { files } = site.getController(FRONT_ENTRANCE.mac);
+  site.injectFault({ kind: 'dropAfterEffect', callKind: 'upload' });
+  site.injectFault({ kind: 'silence', callKind: 'openConnection', isPersistent: true });
+  await applyAndLeave(store, DRAFTS.password);
+  site.clearFaults();
+  expect(files.has(TEMPORARY_CONFIG_PATH)).toBe(true);
+
+  await startTestSession(store);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(files.has(TEMPORARY_CONFIG_PATH)).toBe(false);
 });
