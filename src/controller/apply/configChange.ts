@@ -1,20 +1,12 @@
 import { diffConfigs } from '../config/diffConfigs';
-import { getStaticSubnet } from '../config/fields';
-import type { ConfigField, ControllerConfig, SecurityConfig } from '../config/types';
+import { ADDRESSING_FIELDS, getStaticSubnet } from '../config/fields';
+import type { ControllerConfig, SecurityConfig } from '../config/types';
 
 /** One write and activation. `targetConfig` can hold a password. */
 export interface ConfigChange {
   previousConfig: ControllerConfig;
   targetConfig: ControllerConfig;
 }
-
-/** A change of one of these can cut the connection. */
-const ADDRESSING_FIELDS: readonly ConfigField[] = [
-  'network.mode',
-  'network.ip',
-  'network.prefix',
-  'network.gateway',
-];
 
 export function hasAddressingChange({ previousConfig, targetConfig }: ConfigChange): boolean {
   return diffConfigs(previousConfig, targetConfig).some(({ field }) =>

@@ -28,6 +28,14 @@ const VALUE_GETTERS: Record<ConfigField, (config: ControllerConfig) => ConfigVal
 /** In display order. */
 export const CONFIG_FIELDS = Object.keys(VALUE_GETTERS) as readonly ConfigField[];
 
+/** A change of one of these can cut the connection. */
+export const ADDRESSING_FIELDS: readonly ConfigField[] = [
+  'network.mode',
+  'network.ip',
+  'network.prefix',
+  'network.gateway',
+];
+
 /** The fields that the DHCP server sets in DHCP mode. */
 export const LEASED_FIELDS: readonly InputField[] = [
   'network.ip',

@@ -20,6 +20,8 @@ export type FieldError =
 
 type FieldWarning = CodeWithParams<{
   sshDisabled: undefined;
+  /** SSH is off already, and verifying the change needs a new connection. */
+  reconnectWithoutSsh: undefined;
   tlsDisabled: undefined;
   switchToDhcp: undefined;
   /** `subnet` is the controller's new subnet. */

@@ -1,3 +1,4 @@
+import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { createConfig } from '@test/fixtures/createConfig';
 import { SITE_LINK } from '@test/fixtures/siteLink';
 
@@ -49,4 +50,24 @@ it.each([
   ],
 ])('does not warn of %s', (_description, overrides) => {
   expect(findWarnings(createConfig(), createConfig(overrides), SITE_LINK)).toEqual([]);
+});
+
+describe('on a connection that outlived SSH being turned off', () => {
+  const security = { sshEnabled: false };
+  const activeConfig = createConfig({ security });
+
+  it.each([
+    ['address', { network: { ip: '10.20.4.60' }, security }],
+    ['password', { security: { ...security, newPassword: NEW_PASSWORD } }],
+  ])('warns that a new %s cannot be verified', (_title, overrides) => {
+    expect(findWarnings(activeConfig, createConfig(overrides), SITE_LINK)).toMatchObject([
+      { field: 'security.sshEnabled', code: 'reconnectWithoutSsh' },
+    ]);
+  });
+
+  it('does not warn of a new address when SSH is turned on with it', () => {
+    const targetConfig = createConfig({ network: { ip: '10.20.4.60' } });
+
+    expect(findWarnings(activeConfig, targetConfig, SITE_LINK)).toEqual([]);
+  });
 });

@@ -1,4 +1,5 @@
-import { getStaticSubnet } from './fields';
+import { diffConfigs } from './diffConfigs';
+import { ADDRESSING_FIELDS, getStaticSubnet } from './fields';
 import type { ConfigWarning } from './issues';
 import type { ControllerConfig } from './types';
 import { formatSubnet, isInSubnet, isIpv4Address, type Subnet } from '../network/subnet';
@@ -83,6 +84,22 @@ function findReachabilityWarnings(
   return [];
 }
 
+/** The connection that turned SSH off stays open, but nothing can replace it. */
+function findReconnectWarnings(
+  activeConfig: ControllerConfig,
+  targetConfig: ControllerConfig,
+): ConfigWarning[] {
+  if (activeConfig.security.sshEnabled || targetConfig.security.sshEnabled) {
+    return [];
+  }
+  const isReconnectRequired = diffConfigs(activeConfig, targetConfig).some(
+    ({ field }) => ADDRESSING_FIELDS.includes(field) || field === 'security.newPassword',
+  );
+  return isReconnectRequired
+    ? [{ field: 'security.sshEnabled', severity, code: 'reconnectWithoutSsh' }]
+    : [];
+}
+
 /** Omits `index`, because moving an entry within its list causes nothing. */
 function getWarningKey({ field, code, params }: ConfigWarning): string {
   return JSON.stringify([field, code, params]);
@@ -101,6 +118,7 @@ export function findWarnings(
       getStaticSubnet(targetConfig.network),
       link,
     ),
+    ...findReconnectWarnings(activeConfig, targetConfig),
     ...findConfigWarnings(targetConfig).filter(
       (warning) => !existingKeys.includes(getWarningKey(warning)),
     ),

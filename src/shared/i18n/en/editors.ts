@@ -93,6 +93,8 @@ export const editors = {
     passwordMismatch: 'The two passwords are not the same',
     sshDisabled:
       'With SSH off you will lose access: this app cannot connect to the controller again.',
+    reconnectWithoutSsh:
+      'SSH is off, so this change ends the last connection and cannot be verified. Turn SSH on with it, and off again afterwards.',
     tlsDisabled: 'Without TLS, traffic between the controller and the server is not encrypted.',
     switchToDhcp:
       'The controller will get its address from a DHCP server. Without one on this network, you may not be able to reach it.',

@@ -97,6 +97,8 @@ export const editors: Translation<typeof english> = {
     passwordMismatch: 'De twee wachtwoorden zijn niet gelijk',
     sshDisabled:
       'Met SSH uit verlies je de toegang: deze app kan daarna niet meer met de controller verbinden.',
+    reconnectWithoutSsh:
+      'SSH staat uit: deze wijziging verbreekt de laatste verbinding en is niet te verifiëren. Zet SSH tegelijk aan en daarna weer uit.',
     tlsDisabled: 'Zonder TLS is het verkeer tussen de controller en de server niet versleuteld.',
     switchToDhcp:
       'De controller krijgt zijn adres dan van een DHCP-server. Heeft dit netwerk er geen, dan is hij mogelijk onbereikbaar.',
