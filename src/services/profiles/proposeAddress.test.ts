@@ -9,7 +9,7 @@ import { findTypedAddressWarning, proposeAddress } from './proposeAddress';
 const OWN_MAC = '024C57200001';
 const OTHER_CONTROLLER = { name: 'lobby', mac: '024C5710B207', ip: '10.20.4.60' };
 const REQUEST = {
-  profile: createProfileSettings(),
+  profile: { ...createProfileSettings(), id: 'own-profile' },
   mac: OWN_MAC,
   activeNetwork: createConfig({ network: { mode: 'dhcp', ip: '10.20.4.120' } }).network,
   records: [],
@@ -84,6 +84,17 @@ describe('reserved addresses', () => {
     ['failed', '10.20.4.62'],
   ])('follows a %s move from .61 to .60 with %s', async (status, address) => {
     const records = [createHistoryRecord({ status, oldAddress: '10.20.4.61' })];
+
+    expect(await runProposal({ records })).toMatchObject({ address });
+  });
+
+  it.each([
+    ['other-profile', 'other-site.example', '10.20.4.60'],
+    ['other-profile', REQUEST.profile.server.host, '10.20.4.61'],
+    ['own-profile', 'former-server.example', '10.20.4.61'],
+  ])('follows a record of .60 from %s with server %s with %s', async (id, host, address) => {
+    const targetConfig = createConfig({ server: { host } });
+    const records = [createHistoryRecord({ profile: { id, name: id }, targetConfig })];
 
     expect(await runProposal({ records })).toMatchObject({ address });
   });

@@ -20,7 +20,7 @@ const PROBE_BATCH_SIZE = 8;
 type AddressDiscovery = Pick<Discovery, 'getSnapshot' | 'probeEndpoint'>;
 
 export interface AddressRequest {
-  profile: ProfileSettings;
+  profile: ProfileSettings & { id: string };
   /** The controller that gets the address. */
   mac: string;
   activeNetwork: NetworkConfig;
@@ -63,6 +63,15 @@ function listRecordAddresses({ status, oldAddress, newAddress }: HistoryRecord):
   return status === 'verified' ? [newAddress] : [newAddress, oldAddress];
 }
 
+/** Sites reuse private ranges. Two profiles with one server can be two parts of one site. */
+function isOtherSite(record: HistoryRecord, profile: AddressRequest['profile']): boolean {
+  return (
+    record.profile !== null &&
+    record.profile.id !== profile.id &&
+    record.targetConfig.server.host !== profile.server.host
+  );
+}
+
 function collectReservedAddresses(
   { link, controllers }: DiscoverySnapshot,
   { profile, mac, records }: AddressRequest,
@@ -76,7 +85,9 @@ function collectReservedAddresses(
     profile.server.host,
     ...profile.time.ntpServers,
     ...controllers.filter(isOtherController).map((controller) => controller.ipv4),
-    ...listCurrentRecords(records).filter(isOtherController).flatMap(listRecordAddresses),
+    ...listCurrentRecords(records)
+      .filter((record) => isOtherController(record) && !isOtherSite(record, profile))
+      .flatMap(listRecordAddresses),
   ]);
 }
 
