@@ -75,6 +75,12 @@ describe('a controller without the profile password', () => {
   });
 });
 
+it('records the profile password of a controller that had it before its profile run', async () => {
+  await recordRun({ ...profileRun, hasNewPassword: false });
+
+  expect(hasProfilePassword()).toBe(true);
+});
+
 describe('a controller with the profile password', () => {
   beforeEach(() => recordRun(profileRun));
 

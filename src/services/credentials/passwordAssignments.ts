@@ -30,12 +30,14 @@ export type PasswordState = FailedOutcome['passwordState'];
 export async function updatePasswordAssignments(
   assignments: StoredCollection<PasswordAssignment>,
   record: HistoryRecord,
-  passwordState: PasswordState,
+  outcomePasswordState: PasswordState,
 ): Promise<void> {
-  if (!record.hasNewPassword) {
+  const { id: recordId, mac, profilePasswordId: passwordId, startedAtMs: assignedAtMs } = record;
+  if (!record.hasNewPassword && passwordId === null) {
     return;
   }
-  const { id: recordId, mac, profilePasswordId: passwordId, startedAtMs: assignedAtMs } = record;
+  // A run leaves out the profile's password only if it has logged in with that password.
+  const passwordState = record.hasNewPassword ? outcomePasswordState : 'new';
   await assignments.updateItem(recordId, () =>
     passwordId === null || passwordState === 'old'
       ? null
