@@ -24,7 +24,7 @@ interface ControllerRowProps {
   controller: DiscoveredController;
 }
 
-// FlatList calls renderItem for every mounted row on each update, which the compiler cannot skip.
+// A new match count gives the list a new renderItem, also when a row keeps its controller.
 export const ControllerRow = memo(function ControllerRow({
   controller,
 }: ControllerRowProps): ReactNode {

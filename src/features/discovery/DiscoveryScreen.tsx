@@ -104,9 +104,7 @@ export function DiscoveryScreen(): ReactNode {
           </>
         }
         data={[...supportedMatches, ...unsupportedMatches]}
-        keyExtractor={({ mac }) => mac}
         renderItem={renderController}
-        windowSize={3}
         onRefresh={restartScan}
         emptyState={
           emptyReason ? (

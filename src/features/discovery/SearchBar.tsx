@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useOptimistic } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -14,20 +14,11 @@ interface SearchBarProps {
 
 export function SearchBar({ query, onChangeQuery, onRescan }: SearchBarProps): ReactNode {
   const { t } = useTranslation();
-  const [typedQuery, setTypedQuery] = useOptimistic(query);
-
-  // A keystroke renders only the field. The rows follow in a render that the next one can interrupt.
-  function changeQuery(text: string): void {
-    startTransition(() => {
-      setTypedQuery(text);
-      onChangeQuery(text);
-    });
-  }
 
   return (
     <View style={styles.line}>
       <View style={styles.field}>
-        <SearchField label={t('discovery.search')} value={typedQuery} onChangeText={changeQuery} />
+        <SearchField label={t('discovery.search')} value={query} onChangeText={onChangeQuery} />
       </View>
       <ToolbarButton icon="refresh" label={t('discovery.rescan')} onPress={onRescan} />
     </View>

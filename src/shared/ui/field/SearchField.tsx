@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { Input } from './Input';
@@ -18,6 +18,15 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [typedText, setTypedText] = useOptimistic(value);
+
+  // A keystroke renders only the field. The results follow in a render that the next can interrupt.
+  function changeText(text: string): void {
+    startTransition(() => {
+      setTypedText(text);
+      onChangeText(text);
+    });
+  }
 
   return (
     <View style={styles.box}>
@@ -27,15 +36,15 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         placeholder={label}
         returnKeyType="search"
-        value={value}
-        onChangeText={onChangeText}
+        value={typedText}
+        onChangeText={changeText}
         style={styles.input}
       />
-      {value !== '' && (
+      {typedText !== '' && (
         <IconButton
           icon="close-circle"
           label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   type ListRenderItem,
+  type ListRenderItemInfo,
   RefreshControl,
   type ScrollViewProps,
   StyleSheet,
@@ -13,36 +14,54 @@ import { ScreenFrame, type ScreenProps } from './ScreenFrame';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
+/** A search keystroke can render every mounted row, so only one screen is mounted on each side. */
+const MOUNTED_SCREEN_COUNT = 3;
+
 interface ListScreenProps<Item> extends ScreenProps {
   data: readonly Item[];
-  /** Wrap each row in a `ListCell`. */
+  /** Wrap each row in a `ListCell`. A mounted row receives another item when `data` changes. */
   renderItem: ListRenderItem<Item>;
-  keyExtractor: (item: Item) => string;
+  keyExtractor?: (item: Item, index: number) => string;
   /** Content above the rows, spaced like the children of a `Screen`. */
   header?: ReactNode;
   emptyState?: ReactElement | null;
   listFooter?: ReactElement | null;
   onRefresh?: () => void;
   isRefreshing?: boolean;
-  /** How many screens of rows are mounted. A search keystroke can replace all of them. */
-  windowSize?: number;
 }
 
 function renderScrollView(scrollProps: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...scrollProps} />;
 }
 
+/**
+ * FlatList caches row offsets by key. With item keys, a search leaves gaps between those offsets,
+ * and FlatList mounts every row when its window ends in a gap.
+ */
+function getIndexKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
+function ListItem<Item>({
+  renderItem,
+  ...itemInfo
+}: ListRenderItemInfo<Item> & { renderItem: ListRenderItem<Item> }): ReactNode {
+  return renderItem(itemInfo);
+}
+
+// FlatList calls renderItem for every mounted row on each scroll step and each change of data.
+const MemoizedItem = memo(ListItem) as typeof ListItem;
+
 /** A screen whose rows are virtualized. */
 export function ListScreen<Item>({
   data,
   renderItem,
-  keyExtractor,
+  keyExtractor = getIndexKey,
   header,
   emptyState,
   listFooter,
   onRefresh,
   isRefreshing = false,
-  windowSize = 7,
   ...screenProps
 }: ListScreenProps<Item>): ReactNode {
   const { colors } = useTheme();
@@ -63,10 +82,10 @@ export function ListScreen<Item>({
         <FlatList
           {...scrollProps}
           data={data}
-          renderItem={renderItem}
+          renderItem={(itemInfo) => <MemoizedItem {...itemInfo} renderItem={renderItem} />}
           keyExtractor={keyExtractor}
           initialNumToRender={14}
-          windowSize={windowSize}
+          windowSize={MOUNTED_SCREEN_COUNT}
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           renderScrollComponent={renderScrollView}
