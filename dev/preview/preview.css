@@ -123,3 +123,8 @@ aside output {
   margin-top: 16px;
   color: light-dark(#4c3fcb, #c7bfff);
 }
+
+/* A browser scrolls `overflow: hidden` to the caret, which would shift a sheet that is opening. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
