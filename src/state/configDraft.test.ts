@@ -5,12 +5,13 @@ import { startTestSession } from '@test/startTestSession';
 
 import {
   configDraftAtom,
+  discardDraftAtom,
   draftProfileAtom,
   mergeProfileDraftAtom,
   revertFieldsAtom,
   updateDraftAtom,
 } from './configDraft';
-import { disconnectSessionAtom, handleConnectionLossAtom } from './sessionActions';
+import { endSessionAtom, handleConnectionLossAtom } from './sessionActions';
 
 const DRAFT = { 'server.port': '8443' };
 const MINUTE_MS = 60_000;
@@ -33,10 +34,10 @@ it('reverts only the given fields', async () => {
   expect(store.get(configDraftAtom)).toEqual(DRAFT);
 });
 
-it('discards the draft on Disconnect', async () => {
+it('does not restore a discarded draft', async () => {
   const store = await createStoreWithDraft();
 
-  store.set(disconnectSessionAtom);
+  store.set(discardDraftAtom);
   await startTestSession(store);
 
   expect(store.get(configDraftAtom)).toEqual({});
@@ -82,7 +83,7 @@ describe('after a lost connection', () => {
 
   it('the draft outlives a session with another controller', async () => {
     await startTestSession(store, LOADING_DOCK);
-    store.set(disconnectSessionAtom);
+    store.set(endSessionAtom);
     await startTestSession(store);
 
     expect(store.get(configDraftAtom)).toEqual(DRAFT);

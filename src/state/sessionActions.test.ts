@@ -8,11 +8,7 @@ import { startTestSession } from '@test/startTestSession';
 
 import { controllerLoginAtom } from './login';
 import { activeConfigAtom, sessionAtom } from './session';
-import {
-  disconnectSessionAtom,
-  readActiveConfigAtom,
-  reconnectSessionAtom,
-} from './sessionActions';
+import { endSessionAtom, readActiveConfigAtom, reconnectSessionAtom } from './sessionActions';
 import { createAppStore } from './store';
 
 const { signal } = new AbortController();
@@ -77,11 +73,11 @@ describe('a connected session', () => {
   });
 });
 
-describe('disconnectSessionAtom', () => {
+describe('endSessionAtom', () => {
   it('closes the connection', async () => {
     const { site, store } = await createSessionStore();
 
-    store.set(disconnectSessionAtom);
+    store.set(endSessionAtom);
 
     expect(site.countOpenResources().sshConnectionCount).toBe(0);
   });
@@ -89,7 +85,7 @@ describe('disconnectSessionAtom', () => {
   it('leaves no timer', async () => {
     const { store } = await createSessionStore();
 
-    store.set(disconnectSessionAtom);
+    store.set(endSessionAtom);
 
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -139,7 +135,7 @@ describe('reconnectSessionAtom', () => {
     const { site, store, services } = await createLostSessionStore();
     const { openConnection } = services.controllerLink;
     jest.spyOn(services.controllerLink, 'openConnection').mockImplementation((...parameters) => {
-      store.set(disconnectSessionAtom);
+      store.set(endSessionAtom);
       return openConnection(...parameters);
     });
 

@@ -13,7 +13,6 @@ import { locateController } from '@services/history/locateController';
 
 import {
   configDraftAtom,
-  discardDraftAtom,
   restoreDraftAtom,
   revertFieldsAtom,
   startDraftExpiryAtom,
@@ -95,12 +94,6 @@ export const expireSessionAtom = atom(null, (get, set) => {
 export const endSessionAtom = atom(null, (_get, set) => {
   set(closeConnectionAtom);
   set(sessionAtom, null);
-});
-
-/** Ends the session and discards its pending edits. */
-export const disconnectSessionAtom = atom(null, (_get, set) => {
-  set(discardDraftAtom);
-  set(endSessionAtom);
 });
 
 /** Takes ownership of `connection`. */
