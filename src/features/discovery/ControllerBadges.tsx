@@ -2,6 +2,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { DiscoveredController } from '@controller/discovery/types';
+import { hasLeftVerifiedAddress } from '@services/history/historyQueries';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
 import { Badge } from '@shared/ui/Badge';
@@ -9,13 +11,17 @@ import { Badge } from '@shared/ui/Badge';
 import { latestRecordsByMacAtom } from './discoveryAtoms';
 
 interface ControllerBadgesProps {
-  mac: string;
+  controller: DiscoveredController;
   isInOtherSubnet: boolean;
 }
 
-export function ControllerBadges({ mac, isInOtherSubnet }: ControllerBadgesProps): ReactNode {
+export function ControllerBadges({
+  controller: { mac, ipv4 },
+  isInOtherSubnet,
+}: ControllerBadgesProps): ReactNode {
   const { t } = useTranslation();
-  const runStatus = useAtomValue(latestRecordsByMacAtom).get(mac)?.status;
+  const record = useAtomValue(latestRecordsByMacAtom).get(mac);
+  const runStatus = record && !hasLeftVerifiedAddress(record, ipv4) ? record.status : undefined;
 
   if (runStatus === undefined && !isInOtherSubnet) {
     return null;

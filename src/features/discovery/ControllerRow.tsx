@@ -63,7 +63,7 @@ export const ControllerRow = memo(function ControllerRow({
       <DetailLine details={[model, formatMac(mac)]} />
       {isOpenable && (
         <ControllerBadges
-          mac={mac}
+          controller={controller}
           isInOtherSubnet={'ip' in link && isOutsideSubnet(endpoint.host, link)}
         />
       )}

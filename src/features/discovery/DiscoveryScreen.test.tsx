@@ -235,10 +235,23 @@ it.each([
   ['verified', /Configured/],
   ['notVerified', /Not verified/],
 ] as const)('marks a controller whose last run is %s', async (status, expectedMark) => {
-  const record = createHistoryRecord({ mac: LOADING_DOCK.mac, status });
+  const record = createHistoryRecord({
+    mac: LOADING_DOCK.mac,
+    newAddress: LOADING_DOCK.ip,
+    status,
+  });
   jest.spyOn(services.history, 'getSnapshot').mockReturnValue([record]);
 
   await renderApp(services);
 
   expect(screen.getByRole('button', { name: /loading-dock/ })).toHaveTextContent(expectedMark);
+});
+
+it('does not call a controller configured that has left its verified static address', async () => {
+  const record = createHistoryRecord({ mac: LOADING_DOCK.mac, newAddress: '10.20.4.99' });
+  jest.spyOn(services.history, 'getSnapshot').mockReturnValue([record]);
+
+  await renderApp(services);
+
+  expect(screen.getByRole('button', { name: /loading-dock/ })).not.toHaveTextContent(/Configured/);
 });

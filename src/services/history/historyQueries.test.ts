@@ -1,7 +1,9 @@
+import { createConfig } from '@test/fixtures/createConfig';
 import { createHistoryRecord } from '@test/fixtures/history';
 
 import {
   countRecordsByProfile,
+  hasLeftVerifiedAddress,
   indexLatestRecordsByMac,
   listUnresolvedRecords,
 } from './historyQueries';
@@ -31,6 +33,20 @@ describe('indexLatestRecordsByMac', () => {
 
   it('skips a failed run', () => {
     expect(indexLatestRecordsByMac([FAILED, VERIFIED]).get(VERIFIED.mac)).toBe(VERIFIED);
+  });
+});
+
+describe('hasLeftVerifiedAddress', () => {
+  const dhcpRecord = { ...VERIFIED, targetConfig: createConfig({ network: { mode: 'dhcp' } }) };
+
+  it.each([
+    ['another static address', true, VERIFIED, '10.20.4.50'],
+    ['the verified address', false, VERIFIED, '10.20.4.60'],
+    ['an unknown address', false, VERIFIED, null],
+    ['another lease', false, dhcpRecord, '10.20.4.50'],
+    ['the old address of an unverified run', false, NOT_VERIFIED, '10.20.4.50'],
+  ])('for %s is %s', (_title, expected, record, ipv4) => {
+    expect(hasLeftVerifiedAddress(record, ipv4)).toBe(expected);
   });
 });
 

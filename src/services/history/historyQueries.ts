@@ -35,6 +35,12 @@ export function indexLatestRecordsByMac(
   return recordsByMac;
 }
 
+/** True if the controller, now at `ipv4`, was reset or reconfigured after its verified run. */
+export function hasLeftVerifiedAddress(record: HistoryRecord, ipv4: string | null): boolean {
+  const isStatic = record.targetConfig.network.mode === 'static';
+  return record.status === 'verified' && isStatic && ipv4 !== null && ipv4 !== record.newAddress;
+}
+
 export interface ProfileRecordCount {
   profile: NonNullable<HistoryRecord['profile']>;
   recordCount: number;
