@@ -1,6 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { normalizeInput, toConfigInputs } from '@controller/config/configInputs';
 import { areValuesEqual, CONFIG_FIELDS } from '@controller/config/fields';
@@ -17,6 +16,7 @@ import {
 
 import { type FieldChanges, type FieldGroupProps, listInputNames } from './fieldGroup';
 import { formatFieldValue } from './fieldText';
+import { useRouteFocus } from './useRouteFocus';
 
 const normalizeDraftAtom = atom(null, (get, set) => {
   CONFIG_FIELDS.forEach((field) =>
@@ -49,7 +49,6 @@ export function useEditorForm(
   textFields: readonly InputField[],
 ): FieldGroupProps<InputField> {
   const { t } = useTranslation();
-  const { focus: focusedInputName } = useLocalSearchParams<{ focus?: string }>();
   const draft = useAtomValue(configDraftAtom);
   const { edits = [], errors = [], warnings = [] } = useAtomValue(parsedDraftAtom) ?? {};
   const updateDraft = useSetAtom(updateDraftAtom);
@@ -57,13 +56,7 @@ export function useEditorForm(
   const normalizeDraft = useSetAtom(normalizeDraftAtom);
   const values = { ...toConfigInputs(activeConfig), ...draft };
   const chain = useFieldChain(listInputNames(values, textFields));
-  const focusInput = useEffectEvent(chain.focusField);
-
-  useEffect(() => {
-    if (focusedInputName) {
-      focusInput(focusedInputName);
-    }
-  }, [focusedInputName]);
+  useRouteFocus(chain);
 
   // An input that is removed while it has the focus reports no blur.
   useEffect(() => normalizeDraft, [normalizeDraft]);

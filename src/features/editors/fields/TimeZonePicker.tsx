@@ -47,7 +47,6 @@ export function TimeZonePicker({
         />
       }
       data={zones}
-      keyExtractor={(zone) => zone}
       renderItem={({ item: zone, index }) => (
         <ListCell isFirst={index === 0} isLast={index === zones.length - 1}>
           <RadioRow
