@@ -38,7 +38,7 @@ type ProfileOnlyField = Exclude<ProfileField, keyof ConfigInputs>;
 
 export type ProfileOnlyError = ProfileFieldError & { field: ProfileOnlyField; severity: 'error' };
 
-export interface ProfileErrors {
+interface ProfileErrors {
   /** For the fields that the form shares with the editors. */
   configErrors: ConfigError[];
   profileErrors: ProfileOnlyError[];
