@@ -3,7 +3,7 @@ import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 
 import type { AppDriver } from '../harness/AppDriver';
 
-export function getControllerRow(app: AppDriver, controllerName: string) {
+function getControllerRow(app: AppDriver, controllerName: string) {
   return app.page.getByRole('button').filter({ has: app.getText(controllerName) });
 }
 

@@ -19,12 +19,7 @@ export type DiagnosticsEventName =
   | 'storageUnreadable';
 
 export type DiagnosticsErrorCode =
-  | ApplyFailureCode
-  | LoginFailure
-  | NotVerifiedReason
-  | RequestFailure
-  | 'stillDrifting'
-  | 'linkLost';
+  ApplyFailureCode | LoginFailure | NotVerifiedReason | RequestFailure | 'stillDrifting';
 
 export interface Diagnostics {
   /** Returns at once. An event that cannot be sent is dropped. */

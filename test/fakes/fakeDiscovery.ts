@@ -19,7 +19,7 @@ function toAnnouncedIdentity({
   return { mac, name, model, isSupported: isSupportedModel(model) };
 }
 
-export function toDiscoveredController(controller: FakeController): DiscoveredController {
+function toDiscoveredController(controller: FakeController): DiscoveredController {
   return {
     ...toAnnouncedIdentity(controller),
     ipv4: controller.config.network.ip,

@@ -10,7 +10,7 @@ const SETTLE_TIMEOUT_MS = 20_000;
 /** How long Reconnect is held back for a reply that an address change may have cut off. */
 const REPLY_WAIT_MS = 1_000;
 
-export interface Activation {
+interface Activation {
   /** `unknown` until a reply arrives. A late rejection stops the reconnect that is then running. */
   getResult: () => ActivationResult;
 }

@@ -8,8 +8,7 @@ import type { Endpoint } from '../transports';
 
 const PASSWORD_RETRY_DELAY_MS = 3_000;
 
-export type ReopenResult =
-  { status: 'reopened'; session: ApplySession } | { status: ConnectFailure };
+type ReopenResult = { status: 'reopened'; session: ApplySession } | { status: ConnectFailure };
 
 /** Logs in at `endpoint` with the new password, else the old one, and reads the settled config. */
 export async function reopenSession(

@@ -5,7 +5,7 @@ import { removeControlCharacters } from '../network/text';
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 64;
 
-export interface PasswordChecklist {
+interface PasswordChecklist {
   hasValidLength: boolean;
   hasLetter: boolean;
   hasDigit: boolean;

@@ -11,7 +11,7 @@ import {
 } from '../network/ipv4Input';
 import { formatSubnet, isInSubnet, type Subnet } from '../network/subnet';
 
-export function findGatewayError(gateway: string, subnet: Subnet): FieldError | null {
+function findGatewayError(gateway: string, subnet: Subnet): FieldError | null {
   return isInSubnet(gateway, subnet)
     ? findSubnetBoundaryError(gateway, subnet)
     : { code: 'gatewayOutsideSubnet', params: { subnet: formatSubnet(subnet) } };

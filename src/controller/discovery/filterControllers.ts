@@ -8,15 +8,13 @@ interface NameAndMac {
 }
 
 /** Names ignore case, accents and the kind of separator. MACs ignore case and separators. */
-export function createNameOrMacMatcher(query: string): (candidate: NameAndMac) => boolean {
-  const nameQuery = toSearchText(query);
-  const macQuery = stripMacSeparators(query);
-  return ({ name, mac }) => mac.includes(macQuery) || toSearchText(name).includes(nameQuery);
-}
-
 export function filterControllers<Controller extends NameAndMac>(
   controllers: readonly Controller[],
   query: string,
 ): Controller[] {
-  return controllers.filter(createNameOrMacMatcher(query));
+  const nameQuery = toSearchText(query);
+  const macQuery = stripMacSeparators(query);
+  return controllers.filter(
+    ({ name, mac }) => mac.includes(macQuery) || toSearchText(name).includes(nameQuery),
+  );
 }

@@ -15,7 +15,7 @@ interface ConnectHostError {
   code: 'required' | 'invalidAddress' | 'hostOnly' | 'noWiredLink';
 }
 
-export interface ParsedConnectAddress {
+interface ParsedConnectAddress {
   /** Null if either input has an error. */
   endpoint: Endpoint | null;
   hostError: ConnectHostError | null;

@@ -31,7 +31,7 @@ export function isOutsideSubnet(host: string, subnet: Subnet): boolean {
   return isIpv4Address(host) && !isInSubnet(host, subnet);
 }
 
-export function getNetworkAddress({ ip, prefix }: Subnet): string {
+function getNetworkAddress({ ip, prefix }: Subnet): string {
   return IPv4.networkAddressFromCIDR(`${ip}/${prefix}`).toString();
 }
 

@@ -41,7 +41,7 @@ export function hasLeftVerifiedAddress(record: HistoryRecord, ipv4: string | nul
   return record.status === 'verified' && isStatic && ipv4 !== null && ipv4 !== record.newAddress;
 }
 
-export interface ProfileRecordCount {
+interface ProfileRecordCount {
   profile: NonNullable<HistoryRecord['profile']>;
   recordCount: number;
 }

@@ -10,7 +10,7 @@ import type { HistoryRecord } from './historyRecord';
 /** Longer than one scan of a /24, the only way to find a DHCP controller that has no mDNS. */
 export const LOCATE_TIMEOUT_MS = 8_000;
 
-export type LocateResult =
+type LocateResult =
   | { status: 'found'; name: string; endpoint: Endpoint }
   | { status: 'notFound' | 'noLink' | 'canceled' };
 

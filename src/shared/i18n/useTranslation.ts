@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { createFormatters, type Formatters } from './formatters';
 import { createTranslate, type Locale, type Translate } from './translate';
 
-export interface Translator extends Formatters {
+interface Translator extends Formatters {
   locale: Locale;
   t: Translate;
 }

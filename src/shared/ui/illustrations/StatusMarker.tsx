@@ -7,7 +7,6 @@ import { type Tone, TONE_COLORS } from '../../theme/tokens';
 
 const GLYPHS = {
   check: { stroke: 'M-8 1l5.5 5.5L8-6', fill: '' },
-  cross: { stroke: 'M-7-7L7 7M7-7L-7 7', fill: '' },
   plus: { stroke: 'M-9 0H9M0-9V9', fill: '' },
   clock: { stroke: 'M0-11V0l7 5', fill: '' },
   question: { stroke: 'M-6-5a6 6 0 1 1 9 5.2C1 1.3 0 2.3 0 4M0 10.5v.1', fill: '' },

@@ -6,18 +6,6 @@ import { CableDrawing, ControllerDrawing, Panel, PhoneDrawing } from './devices'
 import { StatusMarker } from './StatusMarker';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const CONNECTED_CABLE_PATH = 'M50 132v28q0 16 16 16h110q16 0 16-16v-46';
-
-function PhoneAndController({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Canvas>
-      <PhoneDrawing x={18} y={14} />
-      <ControllerDrawing x={163.5} y={36} scale={0.62} />
-      {children}
-    </Canvas>
-  );
-}
-
 export function PlugInIllustration(): ReactNode {
   const { colors } = useTheme();
 
@@ -79,20 +67,11 @@ export function NothingFoundIllustration(): ReactNode {
 
 export function PermissionDeniedIllustration(): ReactNode {
   return (
-    <PhoneAndController>
-      <CableDrawing path={CONNECTED_CABLE_PATH} />
+    <Canvas>
+      <PhoneDrawing x={18} y={14} />
+      <ControllerDrawing x={163.5} y={36} scale={0.62} />
+      <CableDrawing path="M50 132v28q0 16 16 16h110q16 0 16-16v-46" />
       <StatusMarker x={121} y={176} glyph="lock" tone="warning" />
-    </PhoneAndController>
-  );
-}
-
-export function ConnectionLostIllustration(): ReactNode {
-  return (
-    <PhoneAndController>
-      <CableDrawing path="M50 132v28q0 16 16 16h14M162 176h14q16 0 16-16v-46" />
-      <Panel x={76} y={168} width={18} height={16} rx={4} />
-      <Panel x={148} y={168} width={18} height={16} rx={4} />
-      <StatusMarker x={121} y={176} glyph="cross" tone="danger" scale={0.85} />
-    </PhoneAndController>
+    </Canvas>
   );
 }

@@ -16,12 +16,7 @@ const PULSE_ANIMATION = {
   animationIterationCount: 'infinite',
 } as const;
 
-interface SkeletonRowsProps {
-  rowCount?: number;
-  hasIcon?: boolean;
-}
-
-export function SkeletonRows({ rowCount = 3, hasIcon = true }: SkeletonRowsProps): ReactNode {
+export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isReduced } = useMotion();
@@ -35,7 +30,7 @@ export function SkeletonRows({ rowCount = 3, hasIcon = true }: SkeletonRowsProps
         style={isReduced ? undefined : PULSE_ANIMATION}
       >
         {Array.from({ length: rowCount }, (_, index) => (
-          <Row key={index} leading={hasIcon && <View style={styles.icon} />}>
+          <Row key={index} leading={<View style={styles.icon} />}>
             <View style={[styles.line, { width: index % 2 === 0 ? '52%' : '40%' }]} />
             <View style={[styles.line, styles.detailLine]} />
           </Row>
