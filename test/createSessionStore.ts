@@ -1,7 +1,7 @@
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createSimulatedSite } from '@dev/simulator/simulatedSite';
 import { readActiveConfigAtom } from '@state/sessionActions';
-import { createAppStore } from '@state/store';
+import { createStateStore } from '@state/store';
 
 import { launchServices } from './launchServices';
 import { startTestSession } from './startTestSession';
@@ -11,7 +11,7 @@ export async function createSessionStore() {
   const site = createSimulatedSite({ latencyMs: 0 });
   const phone = createSimulatedPhone();
   const services = await launchServices({ site, phone });
-  const store = createAppStore(services);
+  const store = createStateStore(services);
   await startTestSession(store);
   await store.set(readActiveConfigAtom);
   return { site, phone, services, store };

@@ -1,13 +1,13 @@
-import { AppProviders } from '@shell/AppProviders';
 import { router, type Href } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { useStore } from 'jotai';
 import { createRef, useImperativeHandle, type Ref } from 'react';
 
 import type { Services } from '@services/createServices';
-import type { AppStore } from '@state/store';
+import { AppProviders } from '@shell/AppProviders';
+import type { StateStore } from '@state/store';
 
-function StoreHandle({ ref }: { ref: Ref<AppStore> }) {
+function StoreHandle({ ref }: { ref: Ref<StateStore> }) {
   const store = useStore();
   useImperativeHandle(ref, () => store);
   return null;
@@ -27,11 +27,11 @@ export async function openRoute(href: Href): Promise<void> {
 export async function renderApp(
   services: Services,
   { initialUrl = '/', isFirstLaunch = false } = {},
-): Promise<AppStore> {
+): Promise<StateStore> {
   if (!isFirstLaunch) {
     await services.preferences.updatePreferences({ hasSeenGuide: true });
   }
-  const storeRef = createRef<AppStore>();
+  const storeRef = createRef<StateStore>();
   renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => (

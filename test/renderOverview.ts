@@ -3,7 +3,7 @@ import { act } from 'expo-router/testing-library';
 import type { ConfigDraft } from '@controller/config/types';
 import type { Services } from '@services/createServices';
 import { updateDraftAtom } from '@state/configDraft';
-import type { AppStore } from '@state/store';
+import type { StateStore } from '@state/store';
 
 import { openRoute, renderApp } from './renderApp';
 import { startTestSession } from './startTestSession';
@@ -12,7 +12,7 @@ import { startTestSession } from './startTestSession';
 export async function renderOverview(
   services: Services,
   draft: ConfigDraft = {},
-): Promise<AppStore> {
+): Promise<StateStore> {
   const store = await renderApp(services);
   await act(async () => {
     await startTestSession(store);

@@ -5,11 +5,11 @@ import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { createHostKey } from '@dev/simulator/hostKey';
 import { servicesAtom } from '@state/services';
 import { startSessionAtom } from '@state/sessionActions';
-import type { AppStore } from '@state/store';
+import type { StateStore } from '@state/store';
 
 /** Logs in to a simulated or fake controller without the Login screen. Reads no config. */
 export async function startTestSession(
-  store: AppStore,
+  store: StateStore,
   { mac, ip }: { mac: string; ip: string } = FRONT_ENTRANCE,
 ): Promise<void> {
   const credentials = { ...TEST_LOGIN, hostKey: createHostKey(mac) };

@@ -99,14 +99,14 @@ it('activates the config file at reboot', () => {
   expect(controller.address.ip).toBe('10.20.4.60');
 });
 
-it('is stranded after a reboot with a truncated config file', () => {
+it('fails to boot with a truncated config file', () => {
   const controller = createController();
   controller.writeConfigFile(controller.readConfigFile().slice(0, 100));
 
   controller.reboot();
   jest.runAllTimers();
 
-  expect(controller.status).toBe('stranded');
+  expect(controller.status).toBe('bootFailed');
 });
 
 it('keeps its clock running after set-clock', () => {

@@ -36,8 +36,8 @@ export interface ControllerUplink {
   onControllerChanged(controller: SimulatedController): void;
 }
 
-/** `stranded`: it booted with an invalid config file and never comes online. */
-type ControllerStatus = 'online' | 'restarting' | 'poweredOff' | 'stranded';
+/** `bootFailed`: it booted with an invalid config file and never comes online. */
+type ControllerStatus = 'online' | 'restarting' | 'poweredOff' | 'bootFailed';
 
 export class SimulatedController implements Device, SimulatedHost {
   readonly id: string;
@@ -179,7 +179,7 @@ export class SimulatedController implements Device, SimulatedHost {
     if (applyConfigFile(this).exitCode === 0) {
       this.scheduleReturn();
     } else {
-      this.status = 'stranded';
+      this.status = 'bootFailed';
     }
   }
 

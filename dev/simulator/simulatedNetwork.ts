@@ -81,13 +81,13 @@ export class SimulatedNetwork implements ControllerUplink {
   }
 
   /** Like TCP, repeats an unanswered connect until a host answers or the caller removes it. */
-  connect(hostAddress: string, onSettled: (route: Route) => void): Subscription {
+  connectToHost(hostAddress: string, onSettled: (route: Route) => void): Subscription {
     let retransmitTimer: ReturnType<typeof setTimeout> | undefined;
     let isRemoved = false;
     const attemptConnect = (): void => {
       const route = this.findRoute(hostAddress);
       if (route) {
-        this.schedule(1, () => !isRemoved && onSettled(route));
+        this.scheduleCallback(1, () => !isRemoved && onSettled(route));
       } else {
         retransmitTimer = setTimeout(attemptConnect, SYN_RETRANSMIT_INTERVAL_MS);
       }
@@ -102,7 +102,7 @@ export class SimulatedNetwork implements ControllerUplink {
   }
 
   /** Runs `callback` after `roundTripCount` times the latency. */
-  schedule(roundTripCount: number, callback: () => void): void {
+  scheduleCallback(roundTripCount: number, callback: () => void): void {
     if (this.conditions.latencyMs === 0) {
       void Promise.resolve().then(callback);
     } else {

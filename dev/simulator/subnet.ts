@@ -5,6 +5,7 @@ export interface InterfaceAddress {
   prefix: number;
 }
 
+/** Separate from the app's subnet arithmetic, so that the simulator cannot share a defect in it. */
 export function isInSubnet(host: string, { ip, prefix }: InterfaceAddress): boolean {
   return IPv4.isValidFourPartDecimal(host) && IPv4.parse(host).match(IPv4.parse(ip), prefix);
 }

@@ -69,7 +69,7 @@ async function openSearch(app: AppDriver) {
   await app.getText(app.t('history.locate.searching')).waitFor();
 }
 
-function defineCheckState(
+function createCheckState(
   name: string,
   status: 'reading' | 'verified' | 'mismatch' | 'passwordUnconfirmed' | 'readFailed' | 'saveFailed',
   {
@@ -162,20 +162,20 @@ export const states: ScreenState[] = [
       await app.getHeading(app.t('history.locate.title')).waitFor();
     },
   },
-  defineCheckState('reading', 'reading', {
+  createCheckState('reading', 'reading', {
     arrange: ({ site }) => site.injectFault({ kind: 'silence', callKind: 'readConfig' }),
   }),
-  defineCheckState('verified', 'verified'),
-  defineCheckState('mismatch', 'mismatch', {
+  createCheckState('verified', 'verified'),
+  createCheckState('mismatch', 'mismatch', {
     record: { targetConfig: createConfig({ network: { ip: '10.20.4.61' } }) },
   }),
-  defineCheckState('password-unconfirmed', 'passwordUnconfirmed', {
+  createCheckState('password-unconfirmed', 'passwordUnconfirmed', {
     record: { hasNewPassword: true },
   }),
-  defineCheckState('read-failed', 'readFailed', {
+  createCheckState('read-failed', 'readFailed', {
     arrange: ({ site }) => site.failNextCall('readConfig'),
   }),
-  defineCheckState('save-failed', 'saveFailed', {
+  createCheckState('save-failed', 'saveFailed', {
     arrange: ({ services }) => {
       services.history.recordRunOutcome = () => Promise.reject(new Error('injected write failure'));
     },

@@ -48,7 +48,7 @@ export interface Services {
   diagnostics: Diagnostics;
   profiles: ProfileStore;
   history: HistoryStore;
-  export: HistoryExport;
+  historyExport: HistoryExport;
 }
 
 export function createServices(adapters: Adapters): Services {
@@ -84,6 +84,6 @@ export function createServices(adapters: Adapters): Services {
     diagnostics,
     profiles: createProfileStore(stores.profiles, stores.passwordAssignments, vault, createUuid),
     history: createHistoryStore(stores.history, stores.passwordAssignments, createUuid),
-    export: createHistoryExport(stores.history.getLoadedItems, adapters.shareSheet),
+    historyExport: createHistoryExport(stores.history.getLoadedItems, adapters.shareSheet),
   };
 }

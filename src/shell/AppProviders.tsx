@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import type { Services } from '@services/createServices';
-import { createAppStore } from '@state/store';
+import { createStateStore } from '@state/store';
 
 import { PreferencesProvider } from './PreferencesProvider';
 import { useAppLifecycle } from './useAppLifecycle';
@@ -21,7 +21,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
-  const [store] = useState(() => createAppStore(services));
+  const [store] = useState(() => createStateStore(services));
 
   return (
     <StoreProvider store={store}>

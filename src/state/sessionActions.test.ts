@@ -9,7 +9,7 @@ import { startTestSession } from '@test/startTestSession';
 import { controllerLoginAtom } from './login';
 import { activeConfigAtom, sessionAtom } from './session';
 import { endSessionAtom, readActiveConfigAtom, reconnectSessionAtom } from './sessionActions';
-import { createAppStore } from './store';
+import { createStateStore } from './store';
 
 const { signal } = new AbortController();
 
@@ -58,7 +58,7 @@ describe('a connected session', () => {
     const services = await launchFakeServices({
       controllers: [createFakeController(), loadingDock],
     });
-    const store = createAppStore(services);
+    const store = createStateStore(services);
     await startTestSession(store);
     const lateReply = new Promise((resolve) =>
       setTimeout(resolve, 1_000, { status: 'ok', value: createConfig() }),

@@ -1,4 +1,4 @@
-/** Read-only views of the services. `createAppStore` refreshes each one when its source changes. */
+/** Read-only views of the services. `createStateStore` refreshes each one when its source changes. */
 
 import { atom } from 'jotai';
 import { atomWithRefresh } from 'jotai/utils';

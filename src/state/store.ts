@@ -12,10 +12,10 @@ import {
   trustedHostsAtom,
 } from './snapshots';
 
-export type AppStore = ReturnType<typeof createStore>;
+export type StateStore = ReturnType<typeof createStore>;
 
 /** The store lives as long as `services`, so its listeners are never removed. */
-export function createAppStore(services: Services): AppStore {
+export function createStateStore(services: Services): StateStore {
   const store = createStore();
   store.set(injectedServicesAtom, services);
   services.preferences.addSnapshotListener(() => store.set(preferencesAtom));

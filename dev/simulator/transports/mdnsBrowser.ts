@@ -11,7 +11,7 @@ export function createSimulatedMdnsBrowser({ network }: TransportContext): MdnsB
       const isSubscribed = (): boolean => network.announcementListeners.has(announceController);
 
       function announceController(controller: SimulatedController): void {
-        network.schedule(1, () => {
+        network.scheduleCallback(1, () => {
           // As on a phone, a browse stops without notice when the link changes.
           const isBrowsing = isSubscribed() && network.link === browsedLink;
           const service = serviceName === MDNS_SERVICE_NAME ? controller.getMdnsService() : null;
@@ -22,7 +22,7 @@ export function createSimulatedMdnsBrowser({ network }: TransportContext): MdnsB
       }
 
       if (network.conditions.isPermissionDenied) {
-        network.schedule(0, () => isSubscribed() && listener.onPermissionDenied());
+        network.scheduleCallback(0, () => isSubscribed() && listener.onPermissionDenied());
       } else {
         network.attachedControllers.forEach(announceController);
       }

@@ -36,7 +36,7 @@ function exchangeKeys(
     : new SshError('protocolError', `port ${port} sent no SSH version line`);
 }
 
-function authenticate(
+function authenticateUser(
   { traffic }: TransportContext,
   { host, hostKey }: Peer,
   { endpoint, expectedHostKey, username, password }: SshConnectionOptions,
@@ -60,7 +60,7 @@ function runHandshake<Result>(
   let pendingConnect: Subscription;
 
   const pendingReply = new Promise<Result>((resolve, reject) => {
-    function negotiate(host: SimulatedHost): void {
+    function negotiateSession(host: SimulatedHost): void {
       const outcome = deliverCall<Result>(context, host, fault, () => {
         const peer = exchangeKeys(context, host, endpoint.port);
         return peer instanceof SshError ? peer : finishHandshake(peer);
@@ -73,7 +73,7 @@ function runHandshake<Result>(
       }
     }
 
-    pendingConnect = network.connect(endpoint.host, (route) => {
+    pendingConnect = network.connectToHost(endpoint.host, (route) => {
       if (route.status !== 'reachable') {
         reject(new SshError(route.status, `${kind} could not connect`));
         return;
@@ -84,9 +84,9 @@ function runHandshake<Result>(
       } else if (fault?.kind === 'error') {
         reject(new SshError('protocolError', `injected fault in ${kind}`));
       } else if (portKind !== 'silentPort') {
-        network.schedule(ROUND_TRIP_COUNTS[kind], () => {
+        network.scheduleCallback(ROUND_TRIP_COUNTS[kind], () => {
           if (network.findHost(endpoint.host) === route.host) {
-            negotiate(route.host);
+            negotiateSession(route.host);
           }
         });
       }
@@ -109,7 +109,7 @@ export function createSimulatedSshClient(context: TransportContext): SshClient {
         context,
         'openConnection',
         options,
-        (peer) => authenticate(context, peer, options),
+        (peer) => authenticateUser(context, peer, options),
       );
       return createSimulatedConnection(context, controller, options.endpoint);
     },

@@ -89,7 +89,7 @@ export function createSimulatedConnection(
     const pendingReply = new Promise<Result>((resolve, reject) => {
       rejectAsClosed = () => reject(closedError);
       closeListeners.add(rejectAsClosed);
-      network.schedule(0.5, () => {
+      network.scheduleCallback(0.5, () => {
         if (!isPeerAnswering()) {
           return;
         }
@@ -98,7 +98,9 @@ export function createSimulatedConnection(
           closeConnection();
         } else if (outcome.status === 'replied' && isPeerAnswering()) {
           const { reply } = outcome;
-          network.schedule(0.5, () => (reply instanceof SshError ? reject(reply) : resolve(reply)));
+          network.scheduleCallback(0.5, () =>
+            reply instanceof SshError ? reject(reply) : resolve(reply),
+          );
         } else {
           state = 'silent';
         }

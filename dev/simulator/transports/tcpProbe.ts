@@ -24,7 +24,7 @@ function connectSocket(context: TransportContext, endpoint: Endpoint): ProbeSock
   function sendEndlessly(): void {
     emitEvent('data', new TextEncoder().encode(ENDLESS_SENDER_CHUNK));
     if (!isDestroyed) {
-      network.schedule(0.5, sendEndlessly);
+      network.scheduleCallback(0.5, sendEndlessly);
     }
   }
 
@@ -48,7 +48,7 @@ function connectSocket(context: TransportContext, endpoint: Endpoint): ProbeSock
     traffic.peakConcurrentProbeCount,
     openCounts.probeSocketCount,
   );
-  const pendingConnect = network.connect(endpoint.host, (route) => {
+  const pendingConnect = network.connectToHost(endpoint.host, (route) => {
     if (route.status === 'reachable') {
       answerConnect(route.host.getPortBehavior(endpoint.port));
     } else {

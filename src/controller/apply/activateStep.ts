@@ -7,7 +7,7 @@ import type { ActivationResult, ControllerConnection } from '../session/types';
 /** How long a controller may keep its old config after `doorctl apply` has ended. */
 const SETTLE_TIMEOUT_MS = 20_000;
 
-/** How long Reconnect is held back for a reply that an address change may have cut off. */
+/** How long Reconnect is delayed for a reply that an address change may have dropped. */
 const REPLY_WAIT_MS = 1_000;
 
 interface Activation {

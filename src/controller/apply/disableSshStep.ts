@@ -15,7 +15,7 @@ async function disableSsh(context: RunContext): Promise<ChangeOutcome | null> {
   return applyChange(context, { previousConfig, targetConfig });
 }
 
-/** The second run. Unless it disturbs other settings, its failure leaves `verifiedOutcome` true. */
+/** The second run. Unless it changes other settings, its failure leaves `verifiedOutcome` true. */
 export async function runDisableSshStep(
   context: RunContext,
   verifiedOutcome: VerifiedOutcome,

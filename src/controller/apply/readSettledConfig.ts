@@ -7,7 +7,7 @@ import type { ControllerConnection } from '../session/types';
 
 const READ_INTERVAL_MS = 500;
 
-/** A controller that moves after the run has called it unchanged is lost, so a move gets longer. */
+/** Extends the deadline, so that no controller changes its address after an `unchanged` outcome. */
 const ADDRESSING_EXTENSION_MS = 60_000;
 
 function getDeadlineMs(

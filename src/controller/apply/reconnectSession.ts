@@ -8,7 +8,7 @@ import { addAbortListener, waitUntilTime } from '../session/cancellation';
 
 const PROGRESS_INTERVAL_MS = 500;
 
-/** How long the search goes on after the phone has joined the controller's subnet. */
+/** How long the search continues after the phone has joined the controller's subnet. */
 const REPLUG_GRACE_PERIOD_MS = 30_000;
 
 type ReconnectStatus = 'connected' | 'timeout' | 'stopped' | 'passwordRejected';
@@ -29,7 +29,7 @@ function describeSearch(
   };
 }
 
-/** Publishes the progress of `search` until its time is up or `signal` aborts. */
+/** Publishes the progress of `search` until the timeout or until `signal` aborts. */
 async function waitForTimeout(
   context: RunContext,
   search: ControllerSearch,

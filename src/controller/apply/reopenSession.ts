@@ -36,7 +36,7 @@ export async function reopenSession(
 
   /**
    * Only a rejection after the settle deadline proves that the password did not change, so the last
-   * allowed one is reserved for then. An earlier retry serves a controller that is a little slow.
+   * allowed one is reserved for then. An earlier retry covers a short activation delay.
    */
   async function retryNewPassword(): Promise<ConnectResult> {
     const earlyRetryTimesMs =

@@ -190,6 +190,6 @@ export interface ApplyRun {
   getSession(): ApplySession;
   /** Ends the run and gives the connection to the caller. During an attempt it is closed instead. */
   releaseSession(): ApplySession;
-  /** Ends the run with all its sockets, timers and listeners. Spares a released connection. */
+  /** Ends the run with all its sockets, timers and listeners. A released connection stays open. */
   dispose(): void;
 }

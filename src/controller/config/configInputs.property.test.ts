@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { parseConfigFile } from '@dev/simulator/firmware/deviceConfig';
 import { createConfig } from '@test/fixtures/createConfig';
 import { SITE_LINK } from '@test/fixtures/siteLink';
-import { typedText } from '@test/fixtures/typedText';
+import { typedTextArbitrary } from '@test/fixtures/typedTextArbitrary';
 import { propertyOptions } from '@test/propertyOptions';
 
 import { normalizeInput } from './configInputs';
 import { parseConfigDraft } from './parseConfigDraft';
 import { serializeConfig } from './schema';
 
-const fieldAndInput = fc.oneof(
+const fieldInputArbitrary = fc.oneof(
   fc.tuple(
     fc.constantFrom(
       'network.ip',
@@ -21,11 +21,11 @@ const fieldAndInput = fc.oneof(
       'server.port',
       'time.timezone',
     ),
-    typedText,
+    typedTextArbitrary,
   ),
   fc.tuple(
     fc.constantFrom('network.dns', 'time.ntpServers'),
-    fc.array(typedText, { maxLength: 4 }),
+    fc.array(typedTextArbitrary, { maxLength: 4 }),
   ),
 );
 
@@ -40,7 +40,7 @@ function parseDraft(draft) {
 
 it('normalizes twice to the same draft as once', () => {
   fc.assert(
-    fc.property(fieldAndInput, ([field, input]) => {
+    fc.property(fieldInputArbitrary, ([field, input]) => {
       const normalizedDraft = normalizeDraft({ [field]: input }, field);
 
       expect(normalizeDraft(normalizedDraft, field)).toEqual(normalizedDraft);
@@ -51,7 +51,7 @@ it('normalizes twice to the same draft as once', () => {
 
 it('parses a draft to the same result before and after normalization', () => {
   fc.assert(
-    fc.property(fieldAndInput, ([field, input]) => {
+    fc.property(fieldInputArbitrary, ([field, input]) => {
       const draft = { [field]: input };
 
       expect(parseDraft(normalizeDraft(draft, field))).toEqual(parseDraft(draft));
@@ -62,7 +62,7 @@ it('parses a draft to the same result before and after normalization', () => {
 
 it('accepts only drafts whose config file the simulated firmware accepts', () => {
   fc.assert(
-    fc.property(fieldAndInput, ([field, input]) => {
+    fc.property(fieldInputArbitrary, ([field, input]) => {
       const { targetConfig, errors } = parseDraft({ [field]: input });
       fc.pre(errors.length === 0);
 

@@ -111,7 +111,7 @@ export class ProbeScheduler {
     return null;
   }
 
-  /** Resolves with null if the probe cannot start yet, is preempted or is cancelled. */
+  /** Resolves with null if the probe cannot start yet, is preempted or is canceled. */
   private async attemptScanProbe(
     endpoint: Endpoint,
     signal: AbortSignal,

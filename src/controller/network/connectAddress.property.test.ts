@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { isIP } from 'node:net';
 
 import { SITE_LINK } from '@test/fixtures/siteLink';
-import { typedText } from '@test/fixtures/typedText';
+import { typedTextArbitrary } from '@test/fixtures/typedTextArbitrary';
 import { propertyOptions } from '@test/propertyOptions';
 
 import { normalizeConnectAddress, parseConnectAddress } from './connectAddress';
 
 it('normalizes twice to the same inputs as once', () => {
   fc.assert(
-    fc.property(typedText, typedText, (host, port) => {
+    fc.property(typedTextArbitrary, typedTextArbitrary, (host, port) => {
       const normalizedInputs = normalizeConnectAddress({ host, port });
 
       expect(normalizeConnectAddress(normalizedInputs)).toEqual(normalizedInputs);
@@ -20,7 +20,7 @@ it('normalizes twice to the same inputs as once', () => {
 
 it('accepts only hosts that are IP literals', () => {
   fc.assert(
-    fc.property(typedText, (host) => {
+    fc.property(typedTextArbitrary, (host) => {
       const { endpoint } = parseConnectAddress({ host, port: '22' }, SITE_LINK);
       fc.pre(endpoint !== null);
 

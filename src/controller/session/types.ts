@@ -111,7 +111,7 @@ export type LoginFailure =
   | ConnectFailure
   /** The port is open and sends no controller banner. */
   | 'notController'
-  /** The SSH server is turning the phone away for some seconds. */
+  /** The SSH server is temporarily rejecting connections from the phone. */
   | 'busy'
   /** Login to this MAC is paused after three rejected passwords. Nothing was sent. */
   | 'paused';

@@ -7,7 +7,7 @@ import { playHaptic } from '@shared/theme/haptics';
 import { applySnapshotAtom, isAttemptRunningAtom, leaveApplyAtom } from '@state/apply';
 import { sessionAtom } from '@state/session';
 
-import { ApplyProgress } from './progress/ApplyProgress';
+import { ProgressScreen } from './progress/ProgressScreen';
 import { FailedResult } from './result/FailedResult';
 import { NotVerifiedResult } from './result/NotVerifiedResult';
 import { VerifiedResult } from './result/VerifiedResult';
@@ -45,6 +45,6 @@ export function ApplyScreen(): ReactNode {
     case 'notVerified':
       return <NotVerifiedResult outcome={outcome} />;
     default:
-      return <ApplyProgress snapshot={snapshot} />;
+      return <ProgressScreen snapshot={snapshot} />;
   }
 }

@@ -5,7 +5,7 @@ import type { ListRenderItemInfo } from 'react-native';
 
 import { filterControllers } from '@controller/discovery/filterControllers';
 import type { DiscoveredController } from '@controller/discovery/types';
-import { UnverifiedRunsBanner } from '@features/history/UnverifiedRunsBanner';
+import { UnresolvedRecordsBanner } from '@features/history/UnresolvedRecordsBanner';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { playHaptic } from '@shared/theme/haptics';
 import { ListCell } from '@shared/ui/list/ListCell';
@@ -96,7 +96,7 @@ export function DiscoveryScreen(): ReactNode {
         header={
           <>
             <LinkBanner />
-            <UnverifiedRunsBanner />
+            <UnresolvedRecordsBanner />
             <ScanNotices onConnectByAddress={openSheet} />
             {!emptyReason && (
               <SearchBar query={query} onChangeQuery={setQuery} onRescan={restartScan} />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
-import { BrandMark } from '@shared/ui/BrandMark';
+import { AppLogo } from '@shared/ui/AppLogo';
 import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenFrame } from '@shared/ui/screen/ScreenFrame';
@@ -63,7 +63,7 @@ export function GuideScreen(): ReactNode {
       onBack={isReopened ? goBack : undefined}
       status={
         <View style={styles.brand}>
-          <BrandMark size={28} />
+          <AppLogo size={28} />
           <Text variant="headline" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
             {t('common.appName')}
           </Text>

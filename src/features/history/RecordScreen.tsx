@@ -63,7 +63,7 @@ function RecordDetails({ record, isUnresolved }: RecordDetailsProps): ReactNode 
         </>
       }
     >
-      <StatusBanner record={record} isUnresolved={isUnresolved} />
+      <RecordStatusBanner record={record} isUnresolved={isUnresolved} />
       <ListSection title={t('history.record.change')}>
         <AddressRows record={record} />
         <ValueRow
@@ -106,7 +106,7 @@ function RecordDetails({ record, isUnresolved }: RecordDetailsProps): ReactNode 
   );
 }
 
-function StatusBanner({ record, isUnresolved }: RecordDetailsProps): ReactNode {
+function RecordStatusBanner({ record, isUnresolved }: RecordDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { status, isInterrupted } = record;
   const title = t(`history.statuses.${status}`);

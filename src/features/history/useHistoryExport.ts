@@ -50,7 +50,7 @@ export function useHistoryExport(): HistoryExporter {
       return;
     }
     setIsExporting(true);
-    services.export
+    services.historyExport
       .shareHistory(profile, createExportLabels(t))
       .finally(() => setIsExporting(false))
       .catch(() => {

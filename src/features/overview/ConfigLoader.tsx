@@ -10,7 +10,7 @@ import { StatusIcon } from '@shared/ui/StatusIcon';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
 import { readActiveConfigAtom } from '@state/sessionActions';
 
-/** Reads the active config, and stands in for the overview's content until that succeeds. */
+/** Reads the active config, and replaces the overview's content until that succeeds. */
 export function ConfigLoader(): ReactNode {
   const { t } = useTranslation();
   const readActiveConfig = useSetAtom(readActiveConfigAtom);

@@ -4,7 +4,7 @@ import type { ControllerConfig } from '@controller/config/types';
 import { formatEndpoint } from '@controller/network/endpoint';
 import { formatMac } from '@controller/network/mac';
 import type { ControllerIdentity } from '@controller/session/types';
-import { AddressRows } from '@features/editors/AddressRows';
+import { NetworkRows } from '@features/editors/NetworkRows';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { ValueRow } from '@shared/ui/list/ValueRow';
@@ -32,7 +32,7 @@ export function ControllerDetails({
         isMono
         isCopyable
       />
-      <AddressRows network={network} />
+      <NetworkRows network={network} />
       {server.host !== '' && (
         <ValueRow
           title={t('editors.sections.server')}

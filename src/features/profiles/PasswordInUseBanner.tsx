@@ -6,7 +6,7 @@ import { Banner } from '@shared/ui/Banner';
 
 import { usePasswordControllerCount } from './usePasswordControllerCount';
 
-/** Says how many controllers have the password that is about to go. Empty if none has it. */
+/** Warns before the password is replaced or deleted. Renders nothing if no controller has it. */
 export function PasswordInUseBanner({ profile }: { profile: SiteProfile }): ReactNode {
   const { t } = useTranslation();
   const count = usePasswordControllerCount(profile.id);

@@ -28,7 +28,7 @@ async function exportRuns(runs, profile = null) {
   const phone = createSimulatedPhone();
   const services = await launchServices({ phone });
   await Promise.all(runs.map((run) => services.history.recordRunStart(createRunStart(run))));
-  await services.export.shareHistory(profile, LABELS);
+  await services.historyExport.shareHistory(profile, LABELS);
   const [{ fileName, content }] = phone.sharedFiles;
   const text = new TextDecoder('utf-16le').decode(content);
   return { fileName, text, rows: Papa.parse(text, { delimiter: '\t', header: true }).data };

@@ -157,7 +157,7 @@ export async function proposeAddress(
     const proposals = await Promise.all(
       batch.map((address) => probeCandidate(discovery, address, signal)),
     );
-    // An aborted probe reports `noAnswer`, which would pass for a free address.
+    // An aborted probe reports `noAnswer`, the same status as a free address.
     if (signal.aborted) {
       return { status: 'canceled' };
     }

@@ -28,7 +28,7 @@ export interface StoredCollection<Item> extends LoadableStore {
   removeItems(shouldRemove: (item: Item) => boolean): Promise<void>;
 }
 
-/** One key per item: Android limits an entry to about 2 MB, and a bad entry costs one item. */
+/** One key per item: Android limits an entry to about 2 MB, and a corrupt entry affects one item. */
 export function createStoredCollection<Item>(
   storage: KeyValueStorage,
   definition: CollectionDefinition<Item>,

@@ -65,7 +65,7 @@ async function readBatch<Value>(
     const entries = await storage.multiGet(keys);
     return entries.map(([key, text]) => [key, decodeValue(format, text)]);
   } catch {
-    // One bad entry fails the whole batch. Single reads tell which one it is.
+    // One unreadable entry fails the whole batch. Single reads tell which one it is.
     return Promise.all(keys.map(async (key) => [key, await readValue(storage, key, format)]));
   }
 }

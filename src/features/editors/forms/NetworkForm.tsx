@@ -5,11 +5,11 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
 import { ListSection } from '@shared/ui/list/ListSection';
 
-import { AddressRows } from '../AddressRows';
 import { ConfigTextField } from '../fields/ConfigTextField';
 import { ModeField } from '../groups/ModeField';
 import { SubnetFields } from '../groups/SubnetFields';
 import { KEYBOARD_TYPES } from '../keyboardTypes';
+import { NetworkRows } from '../NetworkRows';
 import { useEditorForm } from '../useEditorForm';
 
 export function NetworkForm({ activeConfig }: { activeConfig: ControllerConfig }): ReactNode {
@@ -58,7 +58,7 @@ function LeasedValues({ network }: { network: NetworkConfig }): ReactNode {
   }
   return (
     <ListSection title={t('editors.lease.title')} footer={t('editors.lease.footer')}>
-      <AddressRows network={network} />
+      <NetworkRows network={network} />
     </ListSection>
   );
 }

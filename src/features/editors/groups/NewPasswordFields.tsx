@@ -22,7 +22,7 @@ interface NewPasswordFieldsProps extends FieldGroupProps<
   hint: string;
 }
 
-/** Each rule stands directly under its input, where the keyboard does not cover it. */
+/** Each rule is directly under its input, where the keyboard does not cover it. */
 export function NewPasswordFields({ hint, ...form }: NewPasswordFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [hasFocus, setHasFocus] = useState(false);

@@ -7,7 +7,7 @@ import { SUPPORTED_MODELS } from '@controller/protocol/supportedModels';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
-import { BrandMark } from '@shared/ui/BrandMark';
+import { AppLogo } from '@shared/ui/AppLogo';
 import { IconTile } from '@shared/ui/IconTile';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { NavigationRow } from '@shared/ui/list/NavigationRow';
@@ -30,7 +30,7 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen title={t('settings.about.title')} onBack={goBack}>
       <View style={styles.brand}>
-        <BrandMark size={80} />
+        <AppLogo size={80} />
         <Text variant="largeTitle">{t('common.appName')}</Text>
         <Text color="supportingText" align="center">
           {t('settings.about.tagline')}

@@ -20,10 +20,10 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 export function Input({ isMono, style, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
-  const InputComponent = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const NativeInput = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
   return (
-    <InputComponent
+    <NativeInput
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -11,7 +11,7 @@ export function PasswordField(props: PasswordFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
 
-  // Whoever opens the app next must not find the password on screen.
+  // The password must be masked when the app returns to the foreground.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => setIsRevealed(false));
     return () => subscription.remove();

@@ -51,7 +51,7 @@ export interface Placement {
 }
 
 /** Moves and scales a drawing whose origin is 0,0. Its outline keeps its width. */
-export function Placed({
+export function TransformedGroup({
   x,
   y,
   scale = 1,

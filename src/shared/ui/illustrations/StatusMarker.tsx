@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { Placed, type Placement } from './Canvas';
+import { TransformedGroup, type Placement } from './Canvas';
 import { useTheme } from '../../theme/ThemeProvider';
 import { type Tone, TONE_COLORS } from '../../theme/tokens';
 
@@ -32,10 +32,10 @@ export function StatusMarker({
   const { colors } = useTheme();
 
   return (
-    <Placed {...placement}>
+    <TransformedGroup {...placement}>
       <Circle r={22} fill={colors[TONE_COLORS[tone].foreground]} />
       <Path d={GLYPHS[glyph].stroke} stroke={colors.onAccent} strokeWidth={3.5} />
       <Path d={GLYPHS[glyph].fill} fill={colors.onAccent} />
-    </Placed>
+    </TransformedGroup>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { Placed, type Placement } from './Canvas';
+import { TransformedGroup, type Placement } from './Canvas';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** The color of the hardware's LED, the same in both themes. */
@@ -26,7 +26,7 @@ export function ControllerDrawing(placement: Placement): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <Placed {...placement}>
+    <TransformedGroup {...placement}>
       {[20, 104].map((x) => (
         <G key={x} stroke={colors.supportingText}>
           <Rect x={x} width={66} height={20} rx={4} fill={colors.surfaceInset} />
@@ -49,7 +49,7 @@ export function ControllerDrawing(placement: Placement): ReactNode {
         <Path d="M26 102h40v22H55v7H37v-7H26z" fill={colors.surfaceInset} />
         <Path d="M37 103v7m6-7v7m6-7v7m6-7v7" strokeWidth={1.5} />
       </G>
-    </Placed>
+    </TransformedGroup>
   );
 }
 
@@ -61,11 +61,11 @@ export function PhoneDrawing({
   const { colors } = useTheme();
 
   return (
-    <Placed {...placement}>
+    <TransformedGroup {...placement}>
       <Panel width={64} height={116} rx={14} />
       <Path d="M24 11h16" stroke={colors.outline} strokeWidth={4} />
       {children}
-    </Placed>
+    </TransformedGroup>
   );
 }
 
@@ -74,13 +74,13 @@ export function NetworkSwitchDrawing(placement: Placement): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <Placed {...placement}>
+    <TransformedGroup {...placement}>
       <Panel width={72} height={30} rx={7} />
       {[10, 24, 38, 52].map((x) => (
         <Rect key={x} x={x} y={14} width={10} height={9} rx={2} fill={colors.outline} />
       ))}
       <Path d="M15 8h.1M57 8h.1" stroke={LED_COLOR} strokeWidth={4} />
-    </Placed>
+    </TransformedGroup>
   );
 }
 

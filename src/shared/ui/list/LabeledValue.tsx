@@ -11,7 +11,7 @@ export interface LabeledValueProps {
   isMono?: boolean;
 }
 
-/** The value stands at the right of the title, and moves under it when both do not fit. */
+/** The value is right of the title, and moves under it when both do not fit. */
 export function LabeledValue({
   title,
   value,

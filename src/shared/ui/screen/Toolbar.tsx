@@ -14,7 +14,7 @@ export interface ToolbarProps {
   title?: string;
   /**
    * `inline` is small and centered. `large` heads the content and moves into the toolbar on scroll.
-   * `largeInToolbar` stands beside the actions and shrinks on scroll.
+   * `largeInToolbar` is beside the actions and shrinks on scroll.
    */
   titleVariant?: 'inline' | 'large' | 'largeInToolbar';
   /** Shows the back button. */

@@ -3,7 +3,7 @@ import type { ScrollViewProps } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 
-const TITLE_COLLAPSE_OFFSET = 32;
+const LARGE_TITLE_SCROLL_LIMIT = 32;
 
 interface ScrollEdges {
   hasContentAbove: boolean;
@@ -28,7 +28,7 @@ export function useScrollEdges(): [ScrollEdges, ScrollListeners] {
     const { offset, viewportHeight, contentHeight } = metricsRef.current;
     setHasContentAbove(offset > SPACING.sm);
     setHasContentBelow(contentHeight - viewportHeight - offset > SPACING.lg);
-    setIsTitleCollapsed(offset > TITLE_COLLAPSE_OFFSET);
+    setIsTitleCollapsed(offset > LARGE_TITLE_SCROLL_LIMIT);
   }
 
   return [

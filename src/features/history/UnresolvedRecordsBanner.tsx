@@ -16,7 +16,7 @@ import { useControllerLocator } from './useControllerLocator';
 const MAX_NAME_COUNT = 2;
 
 /** Renders nothing unless a run still needs a check. */
-export function UnverifiedRunsBanner(): ReactNode {
+export function UnresolvedRecordsBanner(): ReactNode {
   const records = useAtomValue(unresolvedRecordsAtom);
   const [firstRecord] = records;
 

@@ -6,7 +6,7 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { ValueRow } from '@shared/ui/list/ValueRow';
 
 /** The address, mask, gateway and DNS servers of `network`, as read-only rows. */
-export function AddressRows({ network }: { network: NetworkConfig }): ReactNode {
+export function NetworkRows({ network }: { network: NetworkConfig }): ReactNode {
   const { t } = useTranslation();
   const { ip, prefix, gateway, dns } = network;
   const rows = [

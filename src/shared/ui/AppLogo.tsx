@@ -7,7 +7,7 @@ import { THEMES } from '../theme/tokens';
 const { accent, onAccent } = THEMES.light.colors;
 
 /** The app icon: a door frame that continues as a cable. assets/brand/icon.svg has the same shape. */
-export function BrandMark({ size }: { size: number }): ReactNode {
+export function AppLogo({ size }: { size: number }): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">

@@ -16,7 +16,7 @@ import { controllerNameAtom } from '@state/session';
 import { StepList } from './StepList';
 import { OtherDeviceNotice } from '../OtherDeviceNotice';
 
-export function ApplyProgress({ snapshot }: { snapshot: ApplySnapshot }): ReactNode {
+export function ProgressScreen({ snapshot }: { snapshot: ApplySnapshot }): ReactNode {
   const { t } = useTranslation();
   const name = useAtomValue(controllerNameAtom);
   const stopReconnect = useSetAtom(stopReconnectAtom);
