@@ -189,7 +189,7 @@ export const states: ScreenState[] = [
       await launchIntoNewForm(app);
       await fillProfileField(app, 'profile.name', 'Depot');
       await app.pressButton(app.t('common.back'));
-      await app.getHeading(app.t('settings.discard.title')).waitFor();
+      await app.getHeading(app.t('common.discard.title')).waitFor();
     },
   },
 ];

@@ -106,7 +106,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await openReplacement(app);
       await app.pressButton(app.t('common.back'));
-      await app.getHeading(app.t('settings.discard.title')).waitFor();
+      await app.getHeading(app.t('common.discard.title')).waitFor();
     },
   },
   {

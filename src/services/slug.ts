@@ -1,4 +1,4 @@
-import { toSearchText } from '@controller/network/text';
+import { toSearchText } from '@controller/text';
 
 /** Lowercase words without diacritics, joined by hyphens. A letter with no ASCII form stays. */
 export function createSlug(text: string): string {

@@ -9,7 +9,7 @@ import type { Locale } from '@shared/i18n/translate';
 import { LocaleContext } from '@shared/i18n/useTranslation';
 import { ThemeProvider } from '@shared/theme/ThemeProvider';
 import { THEMES } from '@shared/theme/tokens';
-import { preferencesAtom } from '@state/preferences';
+import { preferencesAtom } from '@state/snapshots';
 
 function useSystemLocale(): Locale {
   const languageCodes = useLocales().map(({ languageCode }) => languageCode);

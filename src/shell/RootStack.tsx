@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '@shared/theme/ThemeProvider';
 import { useMotion } from '@shared/theme/useMotion';
-import { preferencesAtom } from '@state/preferences';
+import { preferencesAtom } from '@state/snapshots';
 
 export function RootStack(): ReactNode {
   const { hasSeenGuide } = useAtomValue(preferencesAtom);

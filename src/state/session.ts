@@ -7,9 +7,8 @@ import type {
   ControllerIdentity,
 } from '@controller/session/types';
 import type { Endpoint } from '@controller/transports';
-import { listUnresolvedRecords } from '@services/history/historyQueries';
 
-import { historyAtom } from './snapshots';
+import { unresolvedRecordsAtom } from './snapshots';
 
 interface SessionBase {
   identity: ControllerIdentity;
@@ -69,7 +68,7 @@ export const controllerNameAtom = atom(
 /** The latest run on the session's controller that still needs a check. */
 export const unresolvedRecordAtom = atom((get) => {
   const mac = get(sessionAtom)?.identity.mac;
-  return listUnresolvedRecords(get(historyAtom)).find((record) => record.mac === mac) ?? null;
+  return get(unresolvedRecordsAtom).find((record) => record.mac === mac) ?? null;
 });
 
 /** Leaves out the connection and the credentials. */

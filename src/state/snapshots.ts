@@ -3,7 +3,13 @@
 import { atom } from 'jotai';
 import { atomWithRefresh } from 'jotai/utils';
 
+import { listUnresolvedRecords } from '@services/history/historyQueries';
+
 import { servicesAtom } from './services';
+
+export const preferencesAtom = atomWithRefresh((get) =>
+  get(servicesAtom).preferences.getSnapshot(),
+);
 
 export const discoveryAtom = atomWithRefresh((get) => get(servicesAtom).discovery.getSnapshot());
 
@@ -20,3 +26,5 @@ export const defaultCredentialAtom = atomWithRefresh((get) =>
 export const profilesAtom = atomWithRefresh((get) => get(servicesAtom).profiles.getSnapshot());
 
 export const historyAtom = atomWithRefresh((get) => get(servicesAtom).history.getSnapshot());
+
+export const unresolvedRecordsAtom = atom((get) => listUnresolvedRecords(get(historyAtom)));

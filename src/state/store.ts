@@ -2,12 +2,12 @@ import { createStore } from 'jotai';
 
 import type { Services } from '@services/createServices';
 
-import { preferencesAtom } from './preferences';
 import { injectedServicesAtom } from './services';
 import {
   defaultCredentialAtom,
   discoveryAtom,
   historyAtom,
+  preferencesAtom,
   profilesAtom,
   trustedHostsAtom,
 } from './snapshots';

@@ -1,7 +1,7 @@
-import { hasAddressingChange, type ConfigChange } from './configChange';
 import type { RunContext } from './runContext';
+import { waitUntilTime } from '../cancellation';
+import { hasAddressingChange, type ConfigChange } from '../config/configChange';
 import { APPLY_TIMEOUT_MS } from '../protocol/timeouts';
-import { waitUntilTime } from '../session/cancellation';
 import type { ActivationResult, ControllerConnection } from '../session/types';
 
 /** How long a controller may keep its old config after `doorctl apply` has ended. */

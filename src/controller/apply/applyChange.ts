@@ -1,5 +1,4 @@
 import { runActivateStep } from './activateStep';
-import { hasAddressingChange, isReconnectRequired, type ConfigChange } from './configChange';
 import { failAttempt } from './failAttempt';
 import { readSettledConfig } from './readSettledConfig';
 import { runReconnectStep } from './reconnectStep';
@@ -7,6 +6,11 @@ import type { RunContext } from './runContext';
 import type { FailedOutcome } from './types';
 import { runVerifyStep, type ChangeOutcome } from './verifyStep';
 import { runWriteStep } from './writeStep';
+import {
+  hasAddressingChange,
+  isReconnectRequired,
+  type ConfigChange,
+} from '../config/configChange';
 
 function failActivation(context: RunContext, reason: string): Promise<FailedOutcome> {
   // The controller may quote the file in any encoding, so redacting the password is not enough.

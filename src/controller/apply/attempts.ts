@@ -1,5 +1,4 @@
 import { applyChange } from './applyChange';
-import type { ConfigChange } from './configChange';
 import { runDisableSshStep } from './disableSshStep';
 import { failAttempt } from './failAttempt';
 import { runReconnectStep } from './reconnectStep';
@@ -7,6 +6,7 @@ import type { RunContext } from './runContext';
 import type { ApplyOutcome } from './types';
 import { runValidateStep } from './validateStep';
 import { runVerifyStep } from './verifyStep';
+import type { ConfigChange } from '../config/configChange';
 
 async function applyDraft(context: RunContext): Promise<ApplyOutcome> {
   const validation = await runValidateStep(context);

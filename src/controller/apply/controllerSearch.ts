@@ -1,10 +1,10 @@
-import { getNewHost } from './configChange';
 import { startHostPoller, type HostPoller } from './hostPoller';
 import { createReconnectLogin, type BannerStatus } from './reconnectLogin';
 import { reopenSession } from './reopenSession';
 import type { RunContext } from './runContext';
+import { addAbortListener } from '../cancellation';
+import { getNewHost } from '../config/configChange';
 import { getControllerEndpoint } from '../discovery/getControllerEndpoint';
-import { addAbortListener } from '../session/cancellation';
 
 /** Announcements are unauthenticated, and each polled address occupies one of the shared probes. */
 const MAX_HOST_COUNT = 8;

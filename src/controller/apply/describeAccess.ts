@@ -1,6 +1,6 @@
-import { getNewHost, hasNewPassword, isSwitchToDhcp } from './configChange';
 import type { RunContext } from './runContext';
 import type { AccessUncertainty } from './types';
+import { getNewHost, hasNewPassword, isSwitchToDhcp } from '../config/configChange';
 
 function getPasswordState({ request, state }: RunContext): AccessUncertainty['passwordState'] {
   if (state.session.password !== request.session.password) {

@@ -1,9 +1,9 @@
 import { applyChange } from './applyChange';
-import { overrideSecurity } from './configChange';
 import { refreshSession } from './refreshSession';
 import { createNestedContext, type RunContext } from './runContext';
 import type { FailedOutcome, VerifiedOutcome } from './types';
 import type { ChangeOutcome } from './verifyStep';
+import { overrideSecurity } from '../config/configChange';
 
 /** Resolves with null, having written nothing, when the active config cannot be read. */
 async function disableSsh(context: RunContext): Promise<ChangeOutcome | null> {

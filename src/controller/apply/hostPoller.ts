@@ -1,5 +1,5 @@
 import { POLL_TIMEOUT_MS, type BannerStatus } from './reconnectLogin';
-import { addAbortListener, waitUntilTime } from '../session/cancellation';
+import { addAbortListener, waitUntilTime } from '../cancellation';
 
 /** For a connect that fails at once. OpenSSH penalizes a client that probes more often. */
 const MIN_POLL_INTERVAL_MS = 1_000;

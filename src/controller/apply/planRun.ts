@@ -1,11 +1,11 @@
+import type { RunState } from './runContext';
+import type { ApplyStepName } from './types';
 import {
   isDisablingSsh,
   isReconnectRequired,
   overrideSecurity,
   type ConfigChange,
-} from './configChange';
-import type { RunState } from './runContext';
-import type { ApplyStepName } from './types';
+} from '../config/configChange';
 import { diffConfigs } from '../config/diffConfigs';
 import type { ControllerConfig } from '../config/types';
 

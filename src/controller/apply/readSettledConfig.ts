@@ -1,8 +1,8 @@
-import { hasAddressingChange } from './configChange';
 import type { RunState } from './runContext';
+import { waitUntilTime } from '../cancellation';
+import { hasAddressingChange } from '../config/configChange';
 import { findConfigMismatches } from '../config/diffConfigs';
 import type { ControllerConfig } from '../config/types';
-import { waitUntilTime } from '../session/cancellation';
 import type { ControllerConnection } from '../session/types';
 
 const READ_INTERVAL_MS = 500;

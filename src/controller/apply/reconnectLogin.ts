@@ -1,5 +1,5 @@
 import type { RunContext } from './runContext';
-import { addAbortListener, raceWithAbort } from '../session/cancellation';
+import { addAbortListener, raceWithAbort } from '../cancellation';
 import type { ConnectResult, ControllerConnection } from '../session/types';
 import type { Endpoint } from '../transports';
 

@@ -1,10 +1,10 @@
-import { isSwitchToDhcp } from './configChange';
 import { startControllerSearch, type ControllerSearch } from './controllerSearch';
 import { getReplugHint } from './replugHint';
 import type { RunContext } from './runContext';
 import type { ReconnectProgress } from './types';
+import { addAbortListener, waitUntilTime } from '../cancellation';
+import { isSwitchToDhcp } from '../config/configChange';
 import { COMMAND_TIMEOUT_MS } from '../protocol/timeouts';
-import { addAbortListener, waitUntilTime } from '../session/cancellation';
 
 const PROGRESS_INTERVAL_MS = 500;
 

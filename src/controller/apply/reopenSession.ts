@@ -2,7 +2,7 @@ import { readSettledConfig } from './readSettledConfig';
 import type { ReconnectLogin } from './reconnectLogin';
 import type { RunState } from './runContext';
 import type { ApplySession } from './types';
-import { waitUntilTime } from '../session/cancellation';
+import { waitUntilTime } from '../cancellation';
 import type { ConnectFailure, ConnectResult } from '../session/types';
 import type { Endpoint } from '../transports';
 

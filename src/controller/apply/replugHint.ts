@@ -1,5 +1,5 @@
-import { getNewHost, type ConfigChange } from './configChange';
 import type { ReplugHint } from './types';
+import { getNewHost, type ConfigChange } from '../config/configChange';
 import { getStaticSubnet } from '../config/fields';
 import { formatSubnet, isInSubnet } from '../network/subnet';
 import type { WiredLink } from '../transports';

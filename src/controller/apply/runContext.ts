@@ -1,6 +1,6 @@
 import { createApplyProgress, type ApplyProgress } from './applyProgress';
-import type { ConfigChange } from './configChange';
 import type { ApplyDependencies, ApplyRequest, ApplySession } from './types';
+import type { ConfigChange } from '../config/configChange';
 
 interface ReconnectLimits {
   timeoutMs: number;

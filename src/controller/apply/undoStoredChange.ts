@@ -1,6 +1,6 @@
-import type { ConfigChange } from './configChange';
 import type { RunState } from './runContext';
 import type { ApplySession, ControllerState } from './types';
+import type { ConfigChange } from '../config/configChange';
 import { diffConfigs } from '../config/diffConfigs';
 
 /** True when, as last read, no part of `change` has taken effect. */

@@ -1,4 +1,3 @@
-import { getNewHost, hasNewPassword, overrideSecurity, type ConfigChange } from './configChange';
 import { failAttempt } from './failAttempt';
 import { findConflicts } from './findConflicts';
 import { planRun, type RunPlan } from './planRun';
@@ -6,6 +5,12 @@ import { refreshSession } from './refreshSession';
 import type { RunContext } from './runContext';
 import type { FailedOutcome, ReturnedToReviewOutcome } from './types';
 import { undoStoredChange } from './undoStoredChange';
+import {
+  getNewHost,
+  hasNewPassword,
+  overrideSecurity,
+  type ConfigChange,
+} from '../config/configChange';
 import { parseConfigDraft } from '../config/parseConfigDraft';
 import type { ControllerConfig } from '../config/types';
 import { isInSubnet } from '../network/subnet';

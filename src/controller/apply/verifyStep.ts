@@ -1,8 +1,8 @@
-import type { ConfigChange } from './configChange';
 import { describeAccess } from './describeAccess';
 import { failAttempt } from './failAttempt';
 import type { RunContext } from './runContext';
 import type { ApplySession, FailedOutcome, NotVerifiedOutcome, VerifiedOutcome } from './types';
+import type { ConfigChange } from '../config/configChange';
 import { findConfigMismatches } from '../config/diffConfigs';
 import type { ConfigField, ControllerConfig } from '../config/types';
 

@@ -1,9 +1,9 @@
-import type { ConfigChange } from './configChange';
 import { failAttempt } from './failAttempt';
 import { reconnectSession } from './reconnectSession';
 import { createNestedContext, type RunContext } from './runContext';
 import type { FailedOutcome } from './types';
 import { isPreviousConfigActive } from './undoStoredChange';
+import type { ConfigChange } from '../config/configChange';
 import type { ControllerConnection } from '../session/types';
 
 /** `loadedByRestart`: the controller restarted just after the move, and so activated the file. */

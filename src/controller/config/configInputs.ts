@@ -1,7 +1,7 @@
 import { parseField } from './fieldParsers';
 import type { ConfigDraft, ConfigInputs, ControllerConfig, InputField } from './types';
 import { parseIpv4WithPrefix } from '../network/ipv4Input';
-import { normalizeText } from '../network/text';
+import { normalizeText } from '../text';
 
 export function toConfigInputs({
   network,

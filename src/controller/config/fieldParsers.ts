@@ -10,8 +10,8 @@ import {
 } from './types';
 import { parseHost, parseHostname, parsePort } from '../network/hostInput';
 import { parseIpv4, parseIpv4WithPrefix, parsePrefix } from '../network/ipv4Input';
-import { acceptInput, type ParseResult } from '../network/parseResult';
-import { normalizeText } from '../network/text';
+import { acceptInput, type ParseResult } from '../parseResult';
+import { normalizeText } from '../text';
 
 /** The type of each field in a `ControllerConfig`. */
 export interface FieldValues {

@@ -4,7 +4,7 @@ import { parseHost, parseHostname } from '../network/hostInput';
 import { isIpv4Unfinished, normalizeIpv4, parseIpv4 } from '../network/ipv4Input';
 import { isIpv6Unfinished } from '../network/ipv6';
 import { getSubnetMask } from '../network/subnet';
-import { normalizeText } from '../network/text';
+import { normalizeText } from '../text';
 
 const CODES_OF_MISSING_CHARACTERS: readonly ConfigError['code'][] = [
   'required',

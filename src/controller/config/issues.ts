@@ -1,5 +1,5 @@
 import type { ConfigField, InputField } from './types';
-import type { CodeWithParams, InputError } from '../network/parseResult';
+import type { CodeWithParams, InputError } from '../parseResult';
 
 /** Why the value of a field cannot be written. No `params` holds any part of a password. */
 export type FieldError =

@@ -1,6 +1,6 @@
 import type { FieldError } from './issues';
-import { acceptInput, rejectInput, type ParseResult } from '../network/parseResult';
-import { removeControlCharacters } from '../network/text';
+import { acceptInput, rejectInput, type ParseResult } from '../parseResult';
+import { removeControlCharacters } from '../text';
 
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 64;

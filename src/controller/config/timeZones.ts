@@ -1,8 +1,8 @@
 import type { FieldError } from './issues';
 // The names from `tzdata` without its 200 KB of rules. `npm run update:time-zones` writes the file.
 import timeZoneNames from './timeZoneNames.json';
-import { acceptInput, rejectInput, type ParseResult } from '../network/parseResult';
-import { normalizeText, toSearchText } from '../network/text';
+import { acceptInput, rejectInput, type ParseResult } from '../parseResult';
+import { normalizeText, toSearchText } from '../text';
 
 /** Excludes legacy aliases, and `Etc/GMT+1`, whose sign is the opposite of what people expect. */
 const LISTED_NAME =

@@ -1,5 +1,6 @@
+import { runExpiryLoop } from './expiry';
 import { KnownAddresses } from './knownAddresses';
-import { runExpiryLoop, runLivenessLoop } from './liveness';
+import { runLivenessLoop } from './liveness';
 import { runMdnsBrowse } from './mdnsBrowse';
 import { ProbeScheduler } from './probeScheduler';
 import { recordProbeResult, type ScanContext } from './scanContext';

@@ -1,5 +1,5 @@
 import { stripMacSeparators } from '../network/mac';
-import { toSearchText } from '../network/text';
+import { toSearchText } from '../text';
 
 interface NameAndMac {
   name: string;

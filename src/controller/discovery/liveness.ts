@@ -2,11 +2,9 @@ import pLimit from 'p-limit';
 
 import { MAX_CONCURRENT_PROBE_COUNT } from './probeScheduler';
 import { scanEndpoint, type ScanContext } from './scanContext';
-import { waitUntilTime } from '../session/cancellation';
+import { waitUntilTime } from '../cancellation';
 
 const LIVENESS_INTERVAL_MS = 10_000;
-const EXPIRY_INTERVAL_MS = 1000;
-const SEARCH_TIMEOUT_MS = 10_000;
 
 /** Probes the addresses of a listed controller in turn, until it answers at one. */
 export async function probeController(
@@ -38,17 +36,5 @@ export async function runLivenessLoop(context: ScanContext): Promise<void> {
       probeController(context, mac),
     );
     await nextRound;
-  }
-}
-
-/** Applies the timeouts: stale and removed controllers, and a search that has found none. */
-export async function runExpiryLoop({ link, signal, store }: ScanContext): Promise<void> {
-  const searchDeadlineMs = Date.now() + SEARCH_TIMEOUT_MS;
-  while (!signal.aborted) {
-    store.controllerList.expireControllers(link);
-    if (Date.now() >= searchDeadlineMs && store.controllerList.getControllers().length === 0) {
-      store.updateStatus({ hasSearchTimedOut: true });
-    }
-    await waitUntilTime(Date.now() + EXPIRY_INTERVAL_MS, signal);
   }
 }

@@ -1,12 +1,12 @@
 import type { ControllerAddress } from './getControllerEndpoint';
 import { probeController } from './liveness';
 import type { ScanContext } from './scanContext';
+import { addAbortListener, waitUntilTime } from '../cancellation';
 import { parseHost, parsePort } from '../network/hostInput';
 import { parseIpv4 } from '../network/ipv4Input';
 import { parseIpv6Literal } from '../network/ipv6';
 import { isInSubnet, type Subnet } from '../network/subnet';
 import { MDNS_SERVICE_NAME, parseTxtRecord } from '../protocol/announcement';
-import { addAbortListener, waitUntilTime } from '../session/cancellation';
 import type { MdnsBrowser, MdnsListener, MdnsService } from '../transports';
 
 /** RFC 6762 §6: a responder ignores a query within 1 s of its last multicast of the record. */

@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 
 import type { EndpointProbeResult } from './types';
+import { addAbortListener, waitUntilTime } from '../cancellation';
 import { formatEndpoint } from '../network/endpoint';
 import { parseBanner } from '../protocol/announcement';
-import { addAbortListener, waitUntilTime } from '../session/cancellation';
 import type { Endpoint, TcpProbe } from '../transports';
 
 export const MAX_CONCURRENT_PROBE_COUNT = 32;

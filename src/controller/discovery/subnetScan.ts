@@ -4,8 +4,8 @@ import { MAX_CONCURRENT_PROBE_COUNT } from './probeScheduler';
 import { scanEndpoint, type ScanContext } from './scanContext';
 import { listHostsInScanOrder } from './scanOrder';
 import { IDLE_SUBNET_SCAN } from './snapshotStore';
+import { waitUntilTime } from '../cancellation';
 import { DEFAULT_SSH_PORT } from '../network/endpoint';
-import { waitUntilTime } from '../session/cancellation';
 
 const MIN_SCANNED_PREFIX = 24;
 const RESCAN_INTERVAL_MS = 60_000;

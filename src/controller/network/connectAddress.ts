@@ -1,8 +1,8 @@
 import { hasUrlSyntax, parsePort, splitHostAndPort, type PortError } from './hostInput';
 import { isIpv4Unfinished, normalizeIpv4, parseIpv4 } from './ipv4Input';
 import { isIpv6Unfinished, parseIpv6Literal, toIpv6Host } from './ipv6';
-import { acceptInput, rejectInput, type ParseResult } from './parseResult';
-import { normalizeText } from './text';
+import { acceptInput, rejectInput, type ParseResult } from '../parseResult';
+import { normalizeText } from '../text';
 import type { Endpoint, WiredLink } from '../transports';
 
 export interface ConnectAddressInputs {

@@ -1,7 +1,7 @@
 import { parseIpv4 } from './ipv4Input';
 import { parseIpv6Literal } from './ipv6';
-import { acceptInput, rejectInput, type InputError, type ParseResult } from './parseResult';
-import { isDecimal, normalizeText } from './text';
+import { acceptInput, rejectInput, type InputError, type ParseResult } from '../parseResult';
+import { isDecimal, normalizeText } from '../text';
 
 export const MAX_HOSTNAME_LENGTH = 63;
 const MAX_LABEL_LENGTH = 63;

@@ -1,6 +1,6 @@
 import { IPv4 } from 'ipaddr.js';
 
-import { acceptInput, rejectInput, type InputError, type ParseResult } from './parseResult';
+import { acceptInput, rejectInput, type InputError, type ParseResult } from '../parseResult';
 import {
   convertIpv4ToInteger,
   getHostRange,
@@ -8,7 +8,7 @@ import {
   isIpv4Address,
   type Subnet,
 } from './subnet';
-import { isDecimal, normalizeText } from './text';
+import { isDecimal, normalizeText } from '../text';
 
 const OCTET_COUNT = 4;
 const MAX_OCTET = 255;

@@ -1,4 +1,4 @@
-import { normalizeText } from './text';
+import { normalizeText } from '../text';
 
 /** Removes the separators of the colon, hyphen and Cisco notations from a whole or partial MAC. */
 export function stripMacSeparators(input: string): string {

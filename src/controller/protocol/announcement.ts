@@ -2,7 +2,7 @@ import { isSupportedModel } from './supportedModels';
 import type { AnnouncedIdentity, EndpointProbeResult } from '../discovery/types';
 import { formatMac, normalizeMac } from '../network/mac';
 import { MAX_PROBE_BYTES } from '../network/tcpProbe';
-import { removeControlCharacters } from '../network/text';
+import { removeControlCharacters } from '../text';
 
 /** Controllers announce `_doorctl._tcp`. */
 export const MDNS_SERVICE_NAME = 'doorctl';

@@ -4,8 +4,8 @@ import { sanitizeDisplayText } from './announcement';
 import { controllerConfigSchema } from '../config/schema';
 import type { ControllerConfig } from '../config/types';
 import { normalizeMac } from '../network/mac';
-import { removeControlCharacters } from '../network/text';
 import type { ControllerIdentity } from '../session/types';
+import { removeControlCharacters } from '../text';
 
 export const MAX_REASON_LENGTH = 300;
 

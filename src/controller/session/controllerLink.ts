@@ -1,9 +1,9 @@
+import { addAbortListener, raceWithAbort } from '../cancellation';
 import { parseIdentifyOutput } from '../protocol/commandOutput';
 import { COMMANDS } from '../protocol/commands';
 import { isSupportedModel } from '../protocol/supportedModels';
 import { CONNECT_TIMEOUT_MS } from '../protocol/timeouts';
 import type { Endpoint, SshClient } from '../transports';
-import { addAbortListener, raceWithAbort } from './cancellation';
 import { createControllerConnection } from './controllerConnection';
 import { createRequestChannel, type RequestChannel } from './requestChannel';
 import { toConnectFailure } from './sshFailures';

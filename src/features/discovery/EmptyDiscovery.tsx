@@ -17,7 +17,7 @@ import { servicesAtom } from '@state/services';
 import { wiredLinkAtom } from '@state/snapshots';
 
 import type { EmptyReason } from './discoveryAtoms';
-import { useSystemSettings } from './useSystemSettings';
+import { useOpenTetheringSettings } from './useOpenTetheringSettings';
 
 const ILLUSTRATIONS: Record<EmptyReason, ReactNode> = {
   disconnected: <PlugInIllustration />,
@@ -49,7 +49,7 @@ export function EmptyDiscovery({ reason }: { reason: EmptyReason }): ReactNode {
 function TroubleshootingHints(): ReactNode {
   const { t } = useTranslation();
   const { supportsTethering } = useAtomValue(servicesAtom).wiredNetwork;
-  const { openTetheringSettings } = useSystemSettings();
+  const openTetheringSettings = useOpenTetheringSettings();
 
   return (
     <ListSection>

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
+import { useOpenSystemSettings } from '@shared/ui/useOpenSystemSettings';
 import { servicesAtom } from '@state/services';
 
 import type { EmptyReason } from './discoveryAtoms';
-import { useSystemSettings } from './useSystemSettings';
+import { useOpenTetheringSettings } from './useOpenTetheringSettings';
 
 interface EmptyDiscoveryActionsProps {
   reason: EmptyReason;
@@ -22,7 +23,8 @@ export function EmptyDiscoveryActions({
 }: EmptyDiscoveryActionsProps): ReactNode {
   const { t } = useTranslation();
   const { supportsTethering } = useAtomValue(servicesAtom).wiredNetwork;
-  const { openAppSettings, openTetheringSettings } = useSystemSettings();
+  const openAppSettings = useOpenSystemSettings();
+  const openTetheringSettings = useOpenTetheringSettings();
   const rescanProps = { label: t('discovery.rescan'), onPress: onRescan };
   const connectProps = { label: t('discovery.connect.title'), onPress: onConnectByAddress };
 

@@ -15,8 +15,8 @@ import { useToast } from '@shared/ui/Toast';
 import { MAX_TOOLBAR_FONT_SCALE } from '@shared/ui/ToolbarButton';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
 import { useBackButton } from '@shared/ui/useBackButton';
-import { preferencesAtom } from '@state/preferences';
 import { servicesAtom } from '@state/services';
+import { preferencesAtom } from '@state/snapshots';
 
 import { CablingOptions } from './CablingOptions';
 import { FindIllustration, PowerIllustration } from './guideIllustrations';

@@ -6,8 +6,7 @@ import { Banner } from '@shared/ui/Banner';
 import { DeleteSheet } from '@shared/ui/sheet/DeleteSheet';
 import { ToolbarButton } from '@shared/ui/ToolbarButton';
 import { servicesAtom } from '@state/services';
-
-import { unresolvedRecordsAtom } from './unresolvedRecords';
+import { unresolvedRecordsAtom } from '@state/snapshots';
 
 export function ClearHistoryButton(): ReactNode {
   const { t } = useTranslation();

@@ -6,8 +6,7 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
 import { DeleteSheet } from '@shared/ui/sheet/DeleteSheet';
 import { servicesAtom } from '@state/services';
-
-import { unresolvedRecordsAtom } from './unresolvedRecords';
+import { unresolvedRecordsAtom } from '@state/snapshots';
 
 interface DeleteRecordSheetProps {
   record: HistoryRecord;

@@ -17,13 +17,12 @@ import { SectionFooter, SectionHeader } from '@shared/ui/list/ListSection';
 import { ListScreen } from '@shared/ui/screen/ListScreen';
 import { Screen } from '@shared/ui/screen/Screen';
 import { SegmentedControl } from '@shared/ui/SegmentedControl';
-import { historyAtom } from '@state/snapshots';
+import { historyAtom, unresolvedRecordsAtom } from '@state/snapshots';
 
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { ExportButton } from './ExportButton';
 import { RecordRow } from './RecordRow';
-import { unresolvedRecordsAtom } from './unresolvedRecords';
 
 function isSameDay(record: HistoryRecord, neighbor: HistoryRecord | undefined): boolean {
   return neighbor !== undefined && dayjs(record.startedAtMs).isSame(neighbor.startedAtMs, 'day');

@@ -12,13 +12,12 @@ import { Button } from '@shared/ui/Button';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { ValueRow } from '@shared/ui/list/ValueRow';
 import { Screen } from '@shared/ui/screen/Screen';
-import { historyAtom } from '@state/snapshots';
+import { historyAtom, unresolvedRecordsAtom } from '@state/snapshots';
 
 import { AddressRows } from './AddressRows';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { LocatorFeedback } from './LocatorFeedback';
 import { STATUS_APPEARANCE } from './statusAppearance';
-import { unresolvedRecordsAtom } from './unresolvedRecords';
 import { useControllerLocator } from './useControllerLocator';
 
 interface RecordDetailsProps {

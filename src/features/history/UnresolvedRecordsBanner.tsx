@@ -6,11 +6,11 @@ import type { HistoryRecord } from '@services/history/historyRecord';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
 import { NavigationRow } from '@shared/ui/list/NavigationRow';
+import { unresolvedRecordsAtom } from '@state/snapshots';
 
 import { AddressChange } from './AddressChange';
 import { LocatorFeedback } from './LocatorFeedback';
 import { openRecord } from './openRecord';
-import { unresolvedRecordsAtom } from './unresolvedRecords';
 import { useControllerLocator } from './useControllerLocator';
 
 const MAX_NAME_COUNT = 2;

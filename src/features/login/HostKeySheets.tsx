@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatHostKeyType } from '@controller/session/formatHostKeyType';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
 import { FingerprintBlock } from '@shared/ui/FingerprintBlock';
 import { ConfirmSheet } from '@shared/ui/sheet/ConfirmSheet';
 import { Sheet } from '@shared/ui/sheet/Sheet';
 
-import { formatHostKeyType } from './formatHostKeyType';
 import type { LoginFlow } from './loginFlow';
 import type { HostKeyPrompt } from './loginState';
 

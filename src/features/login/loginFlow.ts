@@ -1,4 +1,3 @@
-import { normalizeText } from '@controller/network/text';
 import { decideTrust } from '@controller/session/hostKeyTrust';
 import type {
   ControllerConnection,
@@ -7,6 +6,7 @@ import type {
   LoginFailure,
 } from '@controller/session/types';
 import { createSnapshotPublisher, type SnapshotSource } from '@controller/snapshotSource';
+import { normalizeText } from '@controller/text';
 import type { Services } from '@services/createServices';
 import type { LoginTarget } from '@state/login';
 import type { SessionCredentials } from '@state/session';

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import { normalizeText } from '@controller/network/text';
+import { normalizeText } from '@controller/text';
 import type { LoginTarget } from '@state/login';
 import { defaultCredentialAtom, trustedHostsAtom } from '@state/snapshots';
 

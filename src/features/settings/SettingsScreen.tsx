@@ -12,11 +12,11 @@ import { SwitchRow } from '@shared/ui/list/SwitchRow';
 import { Screen } from '@shared/ui/screen/Screen';
 import { SegmentedControl } from '@shared/ui/SegmentedControl';
 import { useToast } from '@shared/ui/Toast';
-import { preferencesAtom } from '@state/preferences';
 import { servicesAtom } from '@state/services';
 import {
   defaultCredentialAtom,
   historyAtom,
+  preferencesAtom,
   profilesAtom,
   trustedHostsAtom,
 } from '@state/snapshots';

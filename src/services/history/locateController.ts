@@ -1,8 +1,8 @@
+import { addAbortListener, waitUntilTime } from '@controller/cancellation';
 import { listEndpoints } from '@controller/discovery/getControllerEndpoint';
 import type { Discovery } from '@controller/discovery/types';
 import { formatEndpoint } from '@controller/network/endpoint';
 import { CONNECT_TIMEOUT_MS } from '@controller/protocol/timeouts';
-import { addAbortListener, waitUntilTime } from '@controller/session/cancellation';
 import type { Endpoint } from '@controller/transports';
 
 import type { HistoryRecord } from './historyRecord';

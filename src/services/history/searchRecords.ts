@@ -1,6 +1,6 @@
 import { normalizeIpv4 } from '@controller/network/ipv4Input';
 import { stripMacSeparators } from '@controller/network/mac';
-import { toSearchText } from '@controller/network/text';
+import { toSearchText } from '@controller/text';
 
 import type { HistoryRecord } from './historyRecord';
 

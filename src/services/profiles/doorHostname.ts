@@ -1,6 +1,6 @@
 import type { DiscoveredController } from '@controller/discovery/types';
 import { MAX_HOSTNAME_LENGTH, parseHostname } from '@controller/network/hostInput';
-import { acceptInput, rejectInput, type ParseResult } from '@controller/network/parseResult';
+import { acceptInput, rejectInput, type ParseResult } from '@controller/parseResult';
 
 import { listCurrentRecords } from '../history/historyQueries';
 import type { HistoryRecord } from '../history/historyRecord';

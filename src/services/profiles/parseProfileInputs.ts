@@ -3,12 +3,8 @@ import type { ConfigError, FieldError } from '@controller/config/issues';
 import type { ConfigField, ConfigInputs } from '@controller/config/types';
 import { validateInputs } from '@controller/config/validateInputs';
 import { isIpv4Unfinished, parseIpv4, parsePrefix } from '@controller/network/ipv4Input';
-import {
-  acceptInput,
-  type CodeWithParams,
-  type ParseResult,
-} from '@controller/network/parseResult';
 import { convertIpv4ToInteger, formatSubnet, isInSubnet } from '@controller/network/subnet';
+import { acceptInput, type CodeWithParams, type ParseResult } from '@controller/parseResult';
 
 import { parseHostnamePrefix } from './doorHostname';
 import {

@@ -2,7 +2,7 @@ import { normalizeInput, toConfigInputs } from '@controller/config/configInputs'
 import { getStaticSubnet } from '@controller/config/fields';
 import type { ConfigInputs, ControllerConfig } from '@controller/config/types';
 import { convertIntegerToIpv4, getHostRange, type Subnet } from '@controller/network/subnet';
-import { normalizeText, removeControlCharacters } from '@controller/network/text';
+import { normalizeText, removeControlCharacters } from '@controller/text';
 
 import type { ProfileSettings } from './siteProfile';
 import { createSlug } from '../slug';

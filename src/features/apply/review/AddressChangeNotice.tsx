@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type ConfigChange, getNewHost, isSwitchToDhcp } from '@controller/apply/configChange';
+import { type ConfigChange, getNewHost, isSwitchToDhcp } from '@controller/config/configChange';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Banner } from '@shared/ui/Banner';
 

@@ -15,8 +15,7 @@ import { Row } from '@shared/ui/list/Row';
 import { Text } from '@shared/ui/Text';
 import { useToast } from '@shared/ui/Toast';
 import { servicesAtom } from '@state/services';
-
-import { unresolvedRecordsAtom } from '../unresolvedRecords';
+import { unresolvedRecordsAtom } from '@state/snapshots';
 
 interface DifferencesProps {
   record: HistoryRecord;

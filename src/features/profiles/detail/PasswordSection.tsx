@@ -1,8 +1,8 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
-import { StoredPasswordRow } from '@features/settings/defaultPassword/StoredPasswordRow';
-import { useHasScreenLock } from '@features/settings/defaultPassword/useHasScreenLock';
+import { StoredPasswordRow } from '@features/storedPassword/StoredPasswordRow';
+import { useHasScreenLock } from '@features/storedPassword/useHasScreenLock';
 import type { SiteProfile } from '@services/profiles/siteProfile';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { ListSection } from '@shared/ui/list/ListSection';

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { UnsavedChangesGuard } from '@features/settings/UnsavedChangesGuard';
 import type { ParsedProfile } from '@services/profiles/parseProfileInputs';
 import type { ProfileInputs } from '@services/profiles/profileInputs';
 import type { SiteProfile } from '@services/profiles/siteProfile';
@@ -9,6 +8,7 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
 import { FieldMessage } from '@shared/ui/field/FieldMessage';
 import { Screen } from '@shared/ui/screen/Screen';
+import { UnsavedChangesGuard } from '@shared/ui/screen/UnsavedChangesGuard';
 
 import { ProfileFields } from './ProfileFields';
 import { ReplacePasswordSheet } from './ReplacePasswordSheet';

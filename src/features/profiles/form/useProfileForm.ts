@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import type { ConfigError } from '@controller/config/issues';
 import { getInputName, listInputNames } from '@features/editors/fieldGroup';
 import { useRouteFocus } from '@features/editors/useRouteFocus';
-import { useHasScreenLock } from '@features/settings/defaultPassword/useHasScreenLock';
+import { useHasScreenLock } from '@features/storedPassword/useHasScreenLock';
 import {
   type ParsedProfile,
   parseProfileInputs,

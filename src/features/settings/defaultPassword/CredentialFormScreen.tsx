@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { normalizeText } from '@controller/network/text';
+import { normalizeText } from '@controller/text';
 import type { StorePasswordResult } from '@services/credentials/passwordVault';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -13,11 +13,10 @@ import { PasswordField } from '@shared/ui/field/PasswordField';
 import { TextField } from '@shared/ui/field/TextField';
 import { useFieldChain } from '@shared/ui/field/useFieldChain';
 import { Screen } from '@shared/ui/screen/Screen';
+import { UnsavedChangesGuard } from '@shared/ui/screen/UnsavedChangesGuard';
 import { useToast } from '@shared/ui/Toast';
 import { servicesAtom } from '@state/services';
 import { defaultCredentialAtom } from '@state/snapshots';
-
-import { UnsavedChangesGuard } from '../UnsavedChangesGuard';
 
 type FieldName = 'username' | 'password';
 type SaveResult = StorePasswordResult['status'] | 'failed';

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
-import { useSystemSettings } from '@features/discovery/useSystemSettings';
+import { StoredPasswordRow } from '@features/storedPassword/StoredPasswordRow';
+import { useHasScreenLock } from '@features/storedPassword/useHasScreenLock';
 import type { DefaultCredential } from '@services/credentials/defaultCredential';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -15,11 +16,9 @@ import { ValueRow } from '@shared/ui/list/ValueRow';
 import { Screen } from '@shared/ui/screen/Screen';
 import { DeleteSheet } from '@shared/ui/sheet/DeleteSheet';
 import { StatusIcon } from '@shared/ui/StatusIcon';
+import { useOpenSystemSettings } from '@shared/ui/useOpenSystemSettings';
 import { servicesAtom } from '@state/services';
 import { defaultCredentialAtom } from '@state/snapshots';
-
-import { StoredPasswordRow } from './StoredPasswordRow';
-import { useHasScreenLock } from './useHasScreenLock';
 
 function openPasswordForm(): void {
   router.navigate('/settings/default-password/edit');
@@ -27,7 +26,7 @@ function openPasswordForm(): void {
 
 function SystemSettingsButton(): ReactNode {
   const { t } = useTranslation();
-  const { openAppSettings } = useSystemSettings();
+  const openAppSettings = useOpenSystemSettings();
 
   return (
     <Button label={t('settings.defaultPassword.noScreenLock.action')} onPress={openAppSettings} />

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
 import { formatMac } from '@controller/network/mac';
-import { formatHostKeyType } from '@features/login/formatHostKeyType';
+import { formatHostKeyType } from '@controller/session/formatHostKeyType';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';

@@ -14,6 +14,7 @@ export const common = {
   copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Could not copy',
+  openSettingsFailed: 'Could not open the settings. Open them from the home screen.',
   clearSearch: 'Clear search',
   positionSeparator: 'of',
   field: {
@@ -23,6 +24,12 @@ export const common = {
     undo: 'Undo change to %{label}',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
   duration: {
     seconds: { one: '1 second', other: '%{count} seconds' },

@@ -6,7 +6,6 @@ export const discovery = {
   showGuide: 'Show setup guide',
   openTetheringSettings: 'Open tethering settings',
   openAppSettings: 'Open phone settings',
-  openSettingsFailed: 'Could not open the settings. Open them from the home screen.',
   controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Other models',
   link: {

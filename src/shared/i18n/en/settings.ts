@@ -11,12 +11,6 @@ export const settings = {
     title: 'Send diagnostics',
     footer: 'Anonymous event names and error codes. Never passwords, addresses or fingerprints.',
   },
-  discard: {
-    title: 'Discard changes?',
-    message: 'What you typed has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   defaultPassword: {
     title: 'Default password',
     status: { none: 'Not set', stored: 'Stored', invalidated: 'Enter again' },

@@ -17,6 +17,7 @@ export const common: Translation<typeof english> = {
   copy: 'Kopiëren',
   copied: 'Gekopieerd',
   copyFailed: 'Kopiëren is mislukt',
+  openSettingsFailed: 'De instellingen openen lukt niet. Open ze via het beginscherm.',
   clearSearch: 'Zoekopdracht wissen',
   positionSeparator: 'van',
   field: {
@@ -26,6 +27,12 @@ export const common: Translation<typeof english> = {
     undo: 'Wijziging van %{label} ongedaan maken',
     showPassword: 'Wachtwoord tonen',
     hidePassword: 'Wachtwoord verbergen',
+  },
+  discard: {
+    title: 'Wijzigingen weggooien?',
+    message: 'Wat je hebt getypt, is niet opgeslagen.',
+    confirm: 'Weggooien',
+    cancel: 'Verder bewerken',
   },
   duration: {
     seconds: { one: '1 seconde', other: '%{count} seconden' },

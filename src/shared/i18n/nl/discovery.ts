@@ -9,7 +9,6 @@ export const discovery: Translation<typeof english> = {
   showGuide: 'Installatiehulp tonen',
   openTetheringSettings: 'Tethering instellen',
   openAppSettings: 'Naar telefooninstellingen',
-  openSettingsFailed: 'De instellingen openen lukt niet. Open ze via het beginscherm.',
   controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Andere modellen',
   link: {

@@ -15,12 +15,6 @@ export const settings: Translation<typeof english> = {
     footer:
       'Anonieme gebeurtenissen en foutcodes. Nooit wachtwoorden, adressen of vingerafdrukken.',
   },
-  discard: {
-    title: 'Wijzigingen weggooien?',
-    message: 'Wat je hebt getypt, is niet opgeslagen.',
-    confirm: 'Weggooien',
-    cancel: 'Verder bewerken',
-  },
   defaultPassword: {
     title: 'Standaard\u00ADwachtwoord',
     status: { none: 'Geen', stored: 'Opgeslagen', invalidated: 'Opnieuw invoeren' },

@@ -2,8 +2,8 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
-import { useTranslation } from '@shared/i18n/useTranslation';
-import { ConfirmSheet } from '@shared/ui/sheet/ConfirmSheet';
+import { useTranslation } from '../../i18n/useTranslation';
+import { ConfirmSheet } from '../sheet/ConfirmSheet';
 
 /** While `hasChanges`, every way of going back asks for confirmation first. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
@@ -17,10 +17,10 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       <ConfirmSheet
         isOpen
         tone="danger"
-        title={t('settings.discard.title')}
-        message={t('settings.discard.message')}
-        confirmLabel={t('settings.discard.confirm')}
-        cancelLabel={t('settings.discard.cancel')}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

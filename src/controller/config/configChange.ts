@@ -1,6 +1,6 @@
-import { diffConfigs } from '../config/diffConfigs';
-import { ADDRESSING_FIELDS, getStaticSubnet } from '../config/fields';
-import type { ControllerConfig, SecurityConfig } from '../config/types';
+import { diffConfigs } from './diffConfigs';
+import { ADDRESSING_FIELDS, getStaticSubnet } from './fields';
+import type { ControllerConfig, SecurityConfig } from './types';
 
 /** One write and activation. `targetConfig` can hold a password. */
 export interface ConfigChange {

@@ -1,4 +1,4 @@
-import type { Subscription } from '../transports';
+import type { Subscription } from './transports';
 
 /** Unlike `addEventListener`, runs `listener` at once when `signal` has already aborted. */
 export function addAbortListener(signal: AbortSignal, listener: () => void): Subscription {
