@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { createSimulatedPhone, type SimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createSimulatedSite, type SimulatedSite } from '@dev/simulator/simulatedSite';
+import { computeSha256 } from '@dev/testbed/computeSha256';
 import type { Adapters } from '@services/adapters';
 
 interface TestAdapterOptions {
@@ -20,7 +21,7 @@ export function createTestAdapters({
     ...site.transports,
     ...phone.adapters,
     buildInfo: { appVersion: '1.0.0', diagnosticsEndpoint },
-    computeSha256: async (bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()),
+    computeSha256,
     createUuid: () => randomUUID(),
   };
 }

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { createApplyRun } from '@controller/apply/applyRun';
 import type { ApplyRun, ApplySession } from '@controller/apply/types';
 import { parseConfigDraft } from '@controller/config/parseConfigDraft';
@@ -13,6 +11,7 @@ import type { ControllerLogin } from '@controller/session/types';
 import type { Endpoint } from '@controller/transports';
 import { TEST_LOGIN } from '@dev/simulator/credentials';
 
+import { computeSha256 } from './computeSha256';
 import { createNodeTransports } from './transports/nodeTransports';
 import { waitUntil } from './waitUntil';
 
@@ -29,10 +28,6 @@ export interface HeadlessApp {
   /** Confirms every warning. */
   createRun: (session: ApplySession, draft: ConfigDraft) => ApplyRun;
   stop: () => void;
-}
-
-function computeSha256(bytes: Uint8Array): Promise<Uint8Array> {
-  return Promise.resolve(createHash('sha256').update(bytes).digest());
 }
 
 export function startHeadlessApp(): HeadlessApp {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
 import { createFactoryControllers } from '@dev/simulator/defaultControllers';
 
@@ -91,10 +92,7 @@ test('logs in with the password of a profile that was saved from the controller'
   app,
 }) => {
   await launchIntoOverview(app);
-  await editSection(app, 'security', {
-    'security.newPassword': NEW_PASSWORD,
-    'security.passwordConfirmation': NEW_PASSWORD,
-  });
+  await editSection(app, 'security', toPasswordInputs(NEW_PASSWORD));
   await startApply(app);
   await app.pressButton('Save as site profile');
   await app.getField('Profile name').fill('Head office');

@@ -1,4 +1,5 @@
 import type { ApplyStepName } from '@controller/apply/types';
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import type { Fault } from '@dev/simulator/faults';
 import { PHONE_SITE_IP } from '@dev/simulator/linkControls';
@@ -173,10 +174,7 @@ export const states: ScreenState[] = [
     name: 'not-verified',
     async open(app) {
       await launchIntoOverview(app, SLOW_RESTART);
-      await editSection(app, 'security', {
-        'security.newPassword': NEW_PASSWORD,
-        'security.passwordConfirmation': NEW_PASSWORD,
-      });
+      await editSection(app, 'security', toPasswordInputs(NEW_PASSWORD));
       await applyAddressChange(app);
       await app.pressButton(app.t('apply.stopWaiting'));
       await app.getHeading(app.t('apply.notVerified.title')).waitFor();

@@ -1,3 +1,4 @@
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { createFactoryControllers } from '@dev/simulator/defaultControllers';
 import type { ProfileOnlyError } from '@services/profiles/parseProfileInputs';
@@ -10,10 +11,7 @@ import type { AppDriver } from '../harness/AppDriver';
 import type { ScreenState } from '../harness/stateCatalog';
 
 const PROFILE_NAME = createProfileSettings().name;
-const PASSWORD_TEXTS = {
-  'security.newPassword': NEW_PASSWORD,
-  'security.passwordConfirmation': NEW_PASSWORD,
-};
+const PASSWORD_TEXTS = toPasswordInputs(NEW_PASSWORD);
 
 /** Three verified runs that set the password of the only stored profile. */
 async function storeProfileRuns(app: AppDriver) {

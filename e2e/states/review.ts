@@ -1,3 +1,4 @@
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 
 import {
@@ -20,10 +21,7 @@ async function reviewPortChange(app: AppDriver) {
 async function reviewWarnings(app: AppDriver) {
   await launchIntoOverview(app);
   await editSection(app, 'network', { 'network.ip': '10.30.1.60', 'network.gateway': '10.30.1.1' });
-  await editSection(app, 'security', {
-    'security.newPassword': NEW_PASSWORD,
-    'security.passwordConfirmation': NEW_PASSWORD,
-  });
+  await editSection(app, 'security', toPasswordInputs(NEW_PASSWORD));
   await turnSshOff(app);
   await openReview(app);
 }

@@ -1,3 +1,4 @@
+import type { ComputeSha256 } from '@controller/session/hostKeyTrust';
 import type { Transports } from '@controller/transports';
 
 /** The part of AsyncStorage that the services use. It never receives a password. */
@@ -64,6 +65,6 @@ export interface Adapters extends Transports {
   deviceAuthentication: DeviceAuthentication;
   shareSheet: ShareSheet;
   buildInfo: BuildInfo;
-  computeSha256: (bytes: Uint8Array) => Promise<Uint8Array>;
+  computeSha256: ComputeSha256;
   createUuid: () => string;
 }

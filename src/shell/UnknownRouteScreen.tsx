@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { returnToDiscovery } from '@shared/returnToDiscovery';
 import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { Screen } from '@shared/ui/screen/Screen';
@@ -11,11 +11,7 @@ export function UnknownRouteScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Screen
-      footer={
-        <Button label={t('shell.unknownRoute.action')} onPress={() => router.dismissTo('/')} />
-      }
-    >
+    <Screen footer={<Button label={t('shell.unknownRoute.action')} onPress={returnToDiscovery} />}>
       <EmptyState
         graphic={<StatusIcon icon="help" tone="accent" />}
         title={t('shell.unknownRoute.title')}

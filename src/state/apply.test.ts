@@ -1,3 +1,4 @@
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { advanceTimersUntil, resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
@@ -16,10 +17,7 @@ import { historyAtom } from './snapshots';
 
 const SERVER_DRAFT = { 'server.port': '8443' };
 const ADDRESS_DRAFT = { 'network.ip': '10.20.4.60' };
-const PASSWORD_DRAFT = {
-  'security.newPassword': NEW_PASSWORD,
-  'security.passwordConfirmation': NEW_PASSWORD,
-};
+const PASSWORD_DRAFT = toPasswordInputs(NEW_PASSWORD);
 const MAX_RUN_DURATION_MS = 180_000;
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,6 @@
 import { atom } from 'jotai';
 
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { parseConfigDraft } from '@controller/config/parseConfigDraft';
 import type { ConfigDraft, InputField } from '@controller/config/types';
 import type { ProfileUsage } from '@services/history/historyStore';
@@ -80,8 +81,7 @@ function replaceProfilePassword(
     ...entry,
     draft: {
       ...entry.draft,
-      'security.newPassword': password,
-      'security.passwordConfirmation': password,
+      ...toPasswordInputs(password),
     },
     profile: { ...entry.profile, passwordId: replacement?.passwordId ?? null },
   };

@@ -1,11 +1,12 @@
 /** What the session does after the user has left the result of a run that is not verified. */
 
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { TEMPORARY_CONFIG_PATH } from '@controller/protocol/commands';
 import { NEW_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { resolveWithTimers } from '@test/advanceTimers';
 import { createSessionStore } from '@test/createSessionStore';
-import { createPasswordDraft, DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
+import { DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
 import { startTestSession } from '@test/startTestSession';
 
 import { applySnapshotAtom, leaveApplyAtom, startApplyAtom } from './apply';
@@ -56,7 +57,7 @@ describe('with a new address that is stored and not active', () => {
   it('a run whose target is active already replaces the stored config', async () => {
     const { site, store } = await createStoreWithStoredAddress();
 
-    await applyAndLeave(store, createPasswordDraft(TEST_LOGIN.password));
+    await applyAndLeave(store, toPasswordInputs(TEST_LOGIN.password));
 
     const storedConfig = JSON.parse(site.getController(FRONT_ENTRANCE.mac).readConfigFile());
     expect(storedConfig.network.ip).toBe(OLD_IP);

@@ -1,3 +1,4 @@
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NON_ASCII_PASSWORD, SHELL_CHARACTER_PASSWORD } from '@dev/simulator/credentials';
 import { runSshCommand } from '@dev/testbed/openSshClient';
 import { waitUntil } from '@dev/testbed/waitUntil';
@@ -13,8 +14,7 @@ it.each([
   const laptop = await context.testbed.addHost('10.20.4.18');
   const { run } = await prepareRun({
     'network.ip': '10.20.4.60',
-    'security.newPassword': password,
-    'security.passwordConfirmation': password,
+    ...toPasswordInputs(password),
   });
 
   expect(await run.start()).toMatchObject({ status: 'verified' });

@@ -1,13 +1,9 @@
 import { NON_ASCII_PASSWORD, SHELL_CHARACTER_PASSWORD } from '@dev/simulator/credentials';
 import { CONFIG_PATH } from '@dev/simulator/firmware/doorctl';
 import { advanceTimersUntil } from '@test/advanceTimers';
-import {
-  createApplyFixture,
-  createPasswordDraft,
-  DRAFTS,
-  NEW_IP,
-  OLD_IP,
-} from '@test/fixtures/applyFixture';
+import { createApplyFixture, DRAFTS, NEW_IP, OLD_IP } from '@test/fixtures/applyFixture';
+
+import { toPasswordInputs } from '../config/configInputs';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -41,7 +37,7 @@ it.each([
   ['shell characters', SHELL_CHARACTER_PASSWORD],
   ['non-ASCII characters', NON_ASCII_PASSWORD],
 ])('delivers a password with %s unchanged', async (_kind, password) => {
-  const { controller, finishRun } = await createApplyFixture(createPasswordDraft(password));
+  const { controller, finishRun } = await createApplyFixture(toPasswordInputs(password));
 
   await finishRun();
 

@@ -3,6 +3,13 @@ import type { ConfigDraft, ConfigInputs, ControllerConfig, InputField } from './
 import { parseIpv4WithPrefix } from '../network/ipv4Input';
 import { normalizeText } from '../text';
 
+/** The inputs of a confirmed `password`. An empty one keeps the current password. */
+export function toPasswordInputs(
+  password: string,
+): Pick<ConfigInputs, 'security.newPassword' | 'security.passwordConfirmation'> {
+  return { 'security.newPassword': password, 'security.passwordConfirmation': password };
+}
+
 export function toConfigInputs({
   network,
   server,
@@ -21,8 +28,7 @@ export function toConfigInputs({
     'server.useTls': server.useTls,
     'time.ntpServers': time.ntpServers,
     'time.timezone': time.timezone,
-    'security.newPassword': '',
-    'security.passwordConfirmation': '',
+    ...toPasswordInputs(''),
     'security.sshEnabled': security.sshEnabled,
   };
 }

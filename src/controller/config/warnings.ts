@@ -1,5 +1,5 @@
-import { diffConfigs } from './diffConfigs';
-import { ADDRESSING_FIELDS, getStaticSubnet } from './fields';
+import { isReconnectRequired } from './configChange';
+import { getStaticSubnet } from './fields';
 import type { ConfigWarning } from './issues';
 import type { ControllerConfig } from './types';
 import { formatSubnet, isInSubnet, isIpv4Address, type Subnet } from '../network/subnet';
@@ -92,10 +92,7 @@ function findReconnectWarnings(
   if (activeConfig.security.sshEnabled || targetConfig.security.sshEnabled) {
     return [];
   }
-  const isReconnectRequired = diffConfigs(activeConfig, targetConfig).some(
-    ({ field }) => ADDRESSING_FIELDS.includes(field) || field === 'security.newPassword',
-  );
-  return isReconnectRequired
+  return isReconnectRequired({ previousConfig: activeConfig, targetConfig })
     ? [{ field: 'security.sshEnabled', severity, code: 'reconnectWithoutSsh' }]
     : [];
 }

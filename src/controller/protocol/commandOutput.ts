@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { sanitizeDisplayText } from './announcement';
+import { overrideSecurity } from '../config/configChange';
 import { controllerConfigSchema } from '../config/schema';
 import type { ControllerConfig } from '../config/types';
 import { normalizeMac } from '../network/mac';
@@ -43,7 +44,7 @@ export function parseIdentifyOutput(stdout: string): ControllerIdentity | null {
 /** Drops a password that the controller echoes, so that it is never stored or written back. */
 export function parseConfigOutput(stdout: string): ControllerConfig | null {
   const config = parseJsonOutput(stdout, controllerConfigSchema);
-  return config && { ...config, security: { ...config.security, newPassword: null } };
+  return config && overrideSecurity(config, { newPassword: null });
 }
 
 export function parseClockOutput(stdout: string): number | null {

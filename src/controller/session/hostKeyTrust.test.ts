@@ -1,8 +1,6 @@
-import { createHash } from 'node:crypto';
+import { computeSha256 } from '@dev/testbed/computeSha256';
 
 import { computeFingerprint, decideTrust } from './hostKeyTrust';
-
-const computeSha256 = async (bytes) => createHash('sha256').update(bytes).digest();
 
 it.each([
   [

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { NetworkConfig } from '@controller/config/types';
 import { getSubnetMask } from '@controller/network/subnet';
 import { useTranslation } from '@shared/i18n/useTranslation';
-import { ValueRow } from '@shared/ui/list/ValueRow';
+import { OptionalValueRow } from '@shared/ui/list/OptionalValueRow';
 
 /** The address, mask, gateway and DNS servers of `network`, as read-only rows. */
 export function NetworkRows({ network }: { network: NetworkConfig }): ReactNode {
@@ -16,11 +16,5 @@ export function NetworkRows({ network }: { network: NetworkConfig }): ReactNode 
     { title: t('editors.fields.network.dns'), value: dns.join(', ') },
   ];
 
-  return rows.map(({ title, value }) =>
-    value ? (
-      <ValueRow key={title} title={title} value={value} isMono isCopyable />
-    ) : (
-      <ValueRow key={title} title={title} value={t('common.none')} />
-    ),
-  );
+  return rows.map((row) => <OptionalValueRow key={row.title} {...row} />);
 }

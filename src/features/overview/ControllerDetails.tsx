@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { ControllerConfig } from '@controller/config/types';
-import { formatEndpoint } from '@controller/network/endpoint';
 import { formatMac } from '@controller/network/mac';
 import type { ControllerIdentity } from '@controller/session/types';
 import { NetworkRows } from '@features/editors/NetworkRows';
+import { ServerRow } from '@features/editors/ServerRow';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { ValueRow } from '@shared/ui/list/ValueRow';
@@ -33,14 +33,7 @@ export function ControllerDetails({
         isCopyable
       />
       <NetworkRows network={network} />
-      {server.host !== '' && (
-        <ValueRow
-          title={t('editors.sections.server')}
-          value={formatEndpoint(server)}
-          isMono
-          isCopyable
-        />
-      )}
+      <ServerRow server={server} />
       {clockOffsetMs !== null && <ClockRows offsetMs={clockOffsetMs} />}
       <ValueRow
         title={t('overview.details.mac')}

@@ -1,7 +1,8 @@
-import { router, Stack, useIsFocused, useSegments } from 'expo-router';
+import { Stack, useIsFocused, useSegments } from 'expo-router';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { returnToDiscovery } from '@shared/returnToDiscovery';
 import { playHaptic } from '@shared/theme/haptics';
 import { useMotion } from '@shared/theme/useMotion';
 import { leaveApplyAtom } from '@state/apply';
@@ -27,7 +28,7 @@ export function ControllerLayout(): ReactNode {
 
   useEffect(() => {
     if (hasSessionEnded && isFocused) {
-      router.dismissTo('/');
+      returnToDiscovery();
     }
   }, [hasSessionEnded, isFocused]);
 

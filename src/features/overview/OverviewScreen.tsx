@@ -6,6 +6,7 @@ import { formatMac } from '@controller/network/mac';
 import { canUseProfileAtom } from '@features/profiles/door/doorAtoms';
 import { UseProfileButton } from '@features/profiles/UseProfileButton';
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { returnToDiscovery } from '@shared/returnToDiscovery';
 import type { Tone } from '@shared/theme/tokens';
 import { Badge } from '@shared/ui/Badge';
 import { Button } from '@shared/ui/Button';
@@ -62,7 +63,7 @@ export function OverviewScreen(): ReactNode {
       actions={
         <ToolbarButton
           label={t(isConnected ? 'overview.disconnect' : 'common.close')}
-          onPress={() => router.dismissTo('/')}
+          onPress={returnToDiscovery}
         />
       }
       footer={

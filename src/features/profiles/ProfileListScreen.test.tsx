@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
@@ -164,8 +165,7 @@ describe('"Save as site profile"', () => {
   async function openFormAfterRun(password) {
     await renderOverview(services, {
       'server.port': '8443',
-      'security.newPassword': password,
-      'security.passwordConfirmation': password,
+      ...toPasswordInputs(password),
     });
     await pressButtons('Review & apply', 'Write and activate');
     await advanceTime(10_000);

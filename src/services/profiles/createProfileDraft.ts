@@ -1,3 +1,4 @@
+import { toPasswordInputs } from '@controller/config/configInputs';
 import type { ConfigDraft } from '@controller/config/types';
 
 import type { ProfileSettings } from './siteProfile';
@@ -30,9 +31,6 @@ export function createProfileDraft(
     'server.useTls': server.useTls,
     'time.ntpServers': time.ntpServers,
     'time.timezone': time.timezone,
-    ...(password !== null && {
-      'security.newPassword': password,
-      'security.passwordConfirmation': password,
-    }),
+    ...(password !== null && toPasswordInputs(password)),
   };
 }

@@ -1,4 +1,4 @@
-import { normalizeInput, toConfigInputs } from '@controller/config/configInputs';
+import { normalizeInput, toConfigInputs, toPasswordInputs } from '@controller/config/configInputs';
 import { getStaticSubnet } from '@controller/config/fields';
 import type { ConfigInputs, ControllerConfig } from '@controller/config/types';
 import { convertIntegerToIpv4, getHostRange, type Subnet } from '@controller/network/subnet';
@@ -44,8 +44,7 @@ export function createInputsFromConfig(config: ControllerConfig): ProfileInputs 
     'profile.firstAddress': subnet?.ip ?? '',
     'profile.lastAddress': subnet ? proposeLastAddress(subnet) : '',
     'profile.hostnamePrefix': '',
-    'security.newPassword': password,
-    'security.passwordConfirmation': password,
+    ...toPasswordInputs(password),
   };
 }
 
@@ -64,8 +63,7 @@ export function createEmptyProfileInputs(timezone: string): ProfileInputs {
     'server.useTls': true,
     'time.ntpServers': [],
     'time.timezone': timezone,
-    'security.newPassword': '',
-    'security.passwordConfirmation': '',
+    ...toPasswordInputs(''),
   };
 }
 

@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { isRetryable } from '@controller/apply/attempts';
 import type { VerifiedOutcome } from '@controller/apply/types';
-import { formatEndpoint } from '@controller/network/endpoint';
 import { formatControllerAddress } from '@features/editors/fieldText';
+import { ServerRow } from '@features/editors/ServerRow';
 import { SaveAsProfileButton } from '@features/profiles/SaveAsProfileButton';
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { returnToDiscovery } from '@shared/returnToDiscovery';
 import { Banner } from '@shared/ui/Banner';
 import { Button } from '@shared/ui/Button';
 import { ListSection } from '@shared/ui/list/ListSection';
@@ -30,9 +30,9 @@ export function VerifiedResult({ outcome }: { outcome: VerifiedOutcome }): React
   const isSshPending = isRetryable(outcome);
   const addressMessage = network.ip === previousConfig?.network.ip ? 'sameAddress' : 'newAddress';
 
-  function returnToDiscovery(): void {
+  function finishController(): void {
     discardDraft();
-    router.dismissTo('/');
+    returnToDiscovery();
   }
 
   return (
@@ -44,7 +44,7 @@ export function VerifiedResult({ outcome }: { outcome: VerifiedOutcome }): React
       })}
       footer={
         <>
-          <Button label={t('apply.nextController')} onPress={returnToDiscovery} />
+          <Button label={t('apply.nextController')} onPress={finishController} />
           <Button variant="text" label={t('apply.backToOverview')} onPress={returnToOverview} />
         </>
       }
@@ -69,14 +69,7 @@ export function VerifiedResult({ outcome }: { outcome: VerifiedOutcome }): React
           isMono
           isCopyable
         />
-        {server.host !== '' && (
-          <ValueRow
-            title={t('editors.sections.server')}
-            value={formatEndpoint(server)}
-            isMono
-            isCopyable
-          />
-        )}
+        <ServerRow server={server} />
         <ValueRow title={t('apply.verified.time')} value={formatTime(verifiedAtMs)} />
       </ListSection>
       <SaveAsProfileButton />

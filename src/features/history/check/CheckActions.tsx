@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { returnToDiscovery } from '@shared/returnToDiscovery';
 import { Button } from '@shared/ui/Button';
 import { sessionAtom } from '@state/session';
 
@@ -10,10 +11,6 @@ import type { RecordCheckControls } from './useRecordCheck';
 
 interface CheckActionsProps extends RecordCheckControls {
   onOpenOverview: () => void;
-}
-
-function returnToDiscovery(): void {
-  router.dismissTo('/');
 }
 
 export function CheckActions({

@@ -6,13 +6,14 @@ import { formatFieldValue, getFieldLabel } from '@features/editors/fieldText';
 import type { SiteProfile } from '@services/profiles/siteProfile';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { ListSection } from '@shared/ui/list/ListSection';
+import { OptionalValueRow } from '@shared/ui/list/OptionalValueRow';
 import { ValueRow } from '@shared/ui/list/ValueRow';
 
 export function SettingSections({ profile }: { profile: SiteProfile }): ReactNode {
   const { t } = useTranslation();
   const { hostnamePrefix, network, server, time } = profile;
 
-  function getRowProps(field: ConfigField, value: ConfigValue): TextRowProps {
+  function getRowProps(field: ConfigField, value: ConfigValue): { title: string; value: string } {
     return { title: getFieldLabel(t, field), value: formatFieldValue(t, field, value, '') };
   }
 
@@ -22,43 +23,36 @@ export function SettingSections({ profile }: { profile: SiteProfile }): ReactNod
         <ValueRow {...getRowProps('network.mode', network.mode)} />
         {network.mode === 'static' && (
           <>
-            <TextRow
+            <OptionalValueRow
               title={t('profiles.fields.profile.firstAddress')}
               value={network.firstAddress}
             />
-            <TextRow title={t('profiles.fields.profile.lastAddress')} value={network.lastAddress} />
-            <TextRow title={t('editors.subnetMask')} value={getSubnetMask(network.prefix)} />
-            <TextRow {...getRowProps('network.gateway', network.gateway)} />
-            <TextRow {...getRowProps('network.dns', network.dns)} />
+            <OptionalValueRow
+              title={t('profiles.fields.profile.lastAddress')}
+              value={network.lastAddress}
+            />
+            <OptionalValueRow
+              title={t('editors.subnetMask')}
+              value={getSubnetMask(network.prefix)}
+            />
+            <OptionalValueRow {...getRowProps('network.gateway', network.gateway)} />
+            <OptionalValueRow {...getRowProps('network.dns', network.dns)} />
           </>
         )}
-        <TextRow title={t('profiles.fields.profile.hostnamePrefix')} value={hostnamePrefix} />
+        <OptionalValueRow
+          title={t('profiles.fields.profile.hostnamePrefix')}
+          value={hostnamePrefix}
+        />
       </ListSection>
       <ListSection title={t('editors.sections.server')}>
-        <TextRow {...getRowProps('server.host', server.host)} />
-        <TextRow {...getRowProps('server.port', server.port)} />
+        <OptionalValueRow {...getRowProps('server.host', server.host)} />
+        <OptionalValueRow {...getRowProps('server.port', server.port)} />
         <ValueRow {...getRowProps('server.useTls', server.useTls)} />
       </ListSection>
       <ListSection title={t('editors.sections.time')}>
         <ValueRow {...getRowProps('time.timezone', time.timezone)} />
-        <TextRow {...getRowProps('time.ntpServers', time.ntpServers)} />
+        <OptionalValueRow {...getRowProps('time.ntpServers', time.ntpServers)} />
       </ListSection>
     </>
-  );
-}
-
-interface TextRowProps {
-  title: string;
-  value: string;
-}
-
-/** A value that the user typed, which may be empty. */
-function TextRow({ title, value }: TextRowProps): ReactNode {
-  const { t } = useTranslation();
-
-  return value === '' ? (
-    <ValueRow title={title} value={t('common.none')} />
-  ) : (
-    <ValueRow title={title} value={value} isMono isCopyable />
   );
 }

@@ -1,5 +1,6 @@
 import { atom } from 'jotai';
 
+import { overrideSecurity } from '@controller/config/configChange';
 import type { ControllerConfig } from '@controller/config/types';
 import { applyRecordIdAtom, applySnapshotAtom, getRunPasswordAtom } from '@state/apply';
 import { sessionAtom } from '@state/session';
@@ -28,6 +29,6 @@ export const getSourceRunAtom = atom(null, (get, set): SourceRun | null => {
   const newPassword = record?.hasNewPassword ? set(getRunPasswordAtom) : null;
   return {
     recordId: record?.id ?? null,
-    config: { ...activeConfig, security: { ...activeConfig.security, newPassword } },
+    config: overrideSecurity(activeConfig, { newPassword }),
   };
 });

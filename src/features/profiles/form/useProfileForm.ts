@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { toPasswordInputs } from '@controller/config/configInputs';
 import type { ConfigError } from '@controller/config/issues';
 import { getInputName, listInputNames } from '@features/editors/fieldGroup';
 import { useRouteFocus } from '@features/editors/useRouteFocus';
@@ -24,7 +25,7 @@ const STATIC_ADDRESS_FIELDS: readonly ProfileField[] = [
   'network.dns',
 ];
 
-const EMPTY_PASSWORD_INPUTS = { 'security.newPassword': '', 'security.passwordConfirmation': '' };
+const EMPTY_PASSWORD_INPUTS = toPasswordInputs('');
 
 /** Also satisfies the editors' `FieldGroupProps`. */
 export interface ProfileGroupProps {
