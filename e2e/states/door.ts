@@ -115,6 +115,15 @@ export const states: ScreenState[] = [
       await app.getText(app.t('profiles.door.nameRequired')).waitFor();
     },
   },
+  {
+    name: 'security-editor',
+    async open(app) {
+      await launchWithProfile(app);
+      await submitDoorName(app, 'Lobby east');
+      await app.pressButton(app.t('editors.fields.security.newPassword'));
+      await app.getButton(app.t('editors.profilePassword.remove')).waitFor();
+    },
+  },
   createFailureState('unlock-canceled', 'canceled', ({ phone }) => phone.cancelNextPrompt()),
   createFailureState('no-screen-lock', 'noScreenLock', ({ phone }) => phone.setScreenLock('none')),
   createFailureState('invalidated', 'invalidated', ({ phone }) => phone.invalidateBiometrics()),

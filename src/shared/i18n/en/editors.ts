@@ -27,6 +27,11 @@ export const editors = {
     sshEnabled: 'This app needs it to connect',
     newPassword: 'Leave empty to keep the current password.',
   },
+  profilePassword: {
+    title: 'Password of “%{name}”',
+    message: 'The controller gets this profile’s password. You can view it in Settings.',
+    remove: 'Don’t use it',
+  },
   lease: {
     title: 'Leased from DHCP',
     footer: 'The DHCP server sets these values. Choose Static to change them.',

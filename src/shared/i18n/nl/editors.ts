@@ -30,6 +30,12 @@ export const editors: Translation<typeof english> = {
     sshEnabled: 'Nodig om met deze app te verbinden',
     newPassword: 'Laat leeg om het huidige wachtwoord te houden.',
   },
+  profilePassword: {
+    title: 'Wachtwoord van ‘%{name}’',
+    message:
+      'De controller krijgt het wachtwoord van dit profiel. Je kunt het bekijken in Instellingen.',
+    remove: 'Niet gebruiken',
+  },
   lease: {
     title: 'Gekregen via DHCP',
     footer: 'De DHCP-server bepaalt deze waarden. Kies Statisch om ze te wijzigen.',
