@@ -101,7 +101,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchWithHistory(app, [
         createHistoryRecord({ status: 'notVerified' }),
-        createHistoryRecord({ id: 'record-2', mac: LOADING_DOCK.mac }),
+        createHistoryRecord({ id: 'record-2', mac: LOADING_DOCK.mac, newAddress: LOADING_DOCK.ip }),
       ]);
       await app.getText(app.t('discovery.row.configured')).waitFor();
     },

@@ -235,11 +235,8 @@ it.each([
   ['verified', /Configured/],
   ['notVerified', /Not verified/],
 ] as const)('marks a controller whose last run is %s', async (status, expectedMark) => {
-  const record = createHistoryRecord({
-    mac: LOADING_DOCK.mac,
-    newAddress: LOADING_DOCK.ip,
-    status,
-  });
+  const newAddress = createFakeController(LOADING_DOCK).config.network.ip;
+  const record = createHistoryRecord({ mac: LOADING_DOCK.mac, newAddress, status });
   jest.spyOn(services.history, 'getSnapshot').mockReturnValue([record]);
 
   await renderApp(services);
