@@ -9,6 +9,7 @@ import {
   editSection,
   injectFault,
   launchIntoOverview,
+  openReview,
   startApply,
   turnSshOff,
 } from '../flows/controller';
@@ -168,6 +169,29 @@ export const states: ScreenState[] = [
         { kind: 'error', callKind: 'upload', callIndex: 1 },
       ]);
       await app.getText(app.t('apply.controllerState.mayApplyAtRestart.title')).waitFor();
+    },
+  },
+  {
+    name: 'failed-after-unverified-run',
+    async open(app) {
+      await applyServerChange(app, [
+        { kind: 'error', callKind: 'apply' },
+        { kind: 'error', callKind: 'upload', callIndex: 1, isPersistent: true },
+      ]);
+      await app.getText(app.t('apply.controllerState.mayApplyAtRestart.title')).waitFor();
+      await app.pressButton(app.t('common.back'));
+      await startApply(app);
+      await app.getText(app.t('apply.controllerState.earlierRunUnverified.title')).waitFor();
+    },
+  },
+  {
+    name: 'review-while-ssh-off',
+    async open(app) {
+      await applySshOff(app, []);
+      await app.pressButton(app.t('apply.backToOverview'));
+      await editSection(app, 'network', { 'network.ip': '10.20.4.60' });
+      await openReview(app);
+      await app.getText(app.t('editors.issues.reconnectWithoutSsh')).waitFor();
     },
   },
   {
