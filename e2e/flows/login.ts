@@ -45,3 +45,10 @@ export async function submitStoredPassword(app: AppDriver) {
   await app.page.getByRole('switch', { name: app.t('login.useDefaultPassword') }).click();
   await app.pressButton(app.t('login.submit'));
 }
+
+/** A first login with the stored default password, from Discovery. */
+export async function logInWithStoredPassword(app: AppDriver, controllerName: string) {
+  await openLogin(app, controllerName);
+  await submitStoredPassword(app);
+  await trustController(app);
+}

@@ -2,7 +2,6 @@ import { SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
 import type { ProfileSettings } from '@services/profiles/siteProfile';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 
-import { openLogin, submitStoredPassword, trustController } from './login';
 import type { AppDriver } from '../harness/AppDriver';
 
 /** Requires loaded stored data. */
@@ -28,13 +27,6 @@ export async function storeOtherProfiles(app: AppDriver) {
   });
   await storeProfile(app, { ...settings, name: 'Regional hospital, outpatient wing' }, null);
   await storeProfile(app, { ...settings, name: 'Warehouse', network: { mode: 'dhcp' } }, null);
-}
-
-/** A first login with the stored default password, from Discovery. */
-export async function logInWithStoredPassword(app: AppDriver, controllerName: string) {
-  await openLogin(app, controllerName);
-  await submitStoredPassword(app);
-  await trustController(app);
 }
 
 /** Starts on the overview. */

@@ -7,13 +7,8 @@ import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials'
 import { createFactoryControllers } from '@dev/simulator/defaultControllers';
 
 import { editSection, launchIntoOverview, startApply } from '../flows/controller';
-import { openLogin, storeDefaultPassword } from '../flows/login';
-import {
-  applyAndContinue,
-  logInWithStoredPassword,
-  storeProfile,
-  submitDoorName,
-} from '../flows/profiles';
+import { logInWithStoredPassword, openLogin, storeDefaultPassword } from '../flows/login';
+import { applyAndContinue, storeProfile, submitDoorName } from '../flows/profiles';
 import type { AppDriver } from '../harness/AppDriver';
 import { test } from '../harness/fixtures';
 

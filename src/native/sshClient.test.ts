@@ -1,7 +1,7 @@
 import { SSH_ERROR_CODES } from '@controller/sshError';
 import { MAX_COMMAND_OUTPUT_BYTES } from '@controller/transports';
 import { TEST_LOGIN } from '@dev/simulator/credentials';
-import { DISCONNECTED_LINK, SITE_LINK, TETHERED_LINK } from '@test/fixtures/nativeLinks';
+import { DISCONNECTED_LINK, SITE_LINK, TETHERED_LINK } from '@test/fixtures/links';
 
 import { sshClient } from './sshClient';
 import { sshClientModule } from '../../modules/ssh-client/SshClientModule';

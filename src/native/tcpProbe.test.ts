@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { DISCONNECTED_LINK, SITE_LINK, TETHERED_LINK } from '@test/fixtures/nativeLinks';
+import { DISCONNECTED_LINK, SITE_LINK, TETHERED_LINK } from '@test/fixtures/links';
 
 import { tcpProbe } from './tcpProbe';
 import { wiredNetworkModule } from '../../modules/wired-network/WiredNetworkModule';

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { DISCONNECTED_LINK, SITE_LINK } from '@test/fixtures/nativeLinks';
+import { DISCONNECTED_LINK, SITE_LINK } from '@test/fixtures/links';
 
 import { wiredNetwork } from './wiredNetwork';
 import { wiredNetworkModule } from '../../modules/wired-network/WiredNetworkModule';

@@ -1,8 +1,8 @@
 import axios from 'axios';
 
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
-import { createTestAdapters } from '@test/createTestAdapters';
-import { launchServices } from '@test/launchServices';
+import { createTestAdapters } from '@test/fixtures/createTestAdapters';
+import { launchServices } from '@test/fixtures/launchServices';
 
 import { createServices } from './createServices';
 

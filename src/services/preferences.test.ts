@@ -1,5 +1,5 @@
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 it('follows the system and enables diagnostics on a fresh install', async () => {
   const { preferences } = await launchServices();

@@ -1,6 +1,6 @@
 import { TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 const CONTACT = { mac: '024C5710A13F', name: 'front-entrance', ip: '10.20.4.50' };
 const FIRST_KEY = { ...CONTACT, hostKeyType: 'ssh-ed25519', fingerprintSha256: 'SHA256:first' };

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
-import { launchServices } from '@test/launchServices';
-import { pressButtons } from '@test/pressButtons';
-import { renderApp } from '@test/renderApp';
+import { launchServices } from '@test/fixtures/launchServices';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButtons } from '@test/screens/userActions';
 
 const UNREADABLE_KEY = 'trustedHost.024C5710A13F';
 

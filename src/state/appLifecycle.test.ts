@@ -1,6 +1,6 @@
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
-import { resolveWithTimers } from '@test/advanceTimers';
-import { createSessionStore } from '@test/createSessionStore';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { enterBackgroundAtom, enterForegroundAtom } from './appLifecycle';
 import { applySnapshotAtom, leaveApplyAtom, retryApplyAtom, startApplyAtom } from './apply';

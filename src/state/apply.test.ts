@@ -1,8 +1,7 @@
-import { toPasswordInputs } from '@controller/config/configInputs';
-import { NEW_PASSWORD } from '@dev/simulator/credentials';
-import { advanceTimersUntil, resolveWithTimers } from '@test/advanceTimers';
-import { createSessionStore } from '@test/createSessionStore';
-import { launchServices } from '@test/launchServices';
+import { DRAFTS } from '@test/fixtures/applyFixture';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { launchServices } from '@test/fixtures/launchServices';
+import { advanceTimersUntil, resolveWithTimers } from '@test/setup/advanceTimers';
 
 import {
   applySnapshotAtom,
@@ -15,9 +14,6 @@ import { configDraftAtom, updateDraftAtom } from './configDraft';
 import { sessionAtom } from './session';
 import { historyAtom } from './snapshots';
 
-const SERVER_DRAFT = { 'server.port': '8443' };
-const ADDRESS_DRAFT = { 'network.ip': '10.20.4.60' };
-const PASSWORD_DRAFT = toPasswordInputs(NEW_PASSWORD);
 const MAX_RUN_DURATION_MS = 180_000;
 
 beforeEach(() => jest.useFakeTimers());
@@ -31,7 +27,7 @@ async function applyDraft(store, draft, confirmedWarnings = []) {
 
 it('starts no second run on a second call', async () => {
   const { site, store } = await createSessionStore();
-  store.set(updateDraftAtom, SERVER_DRAFT);
+  store.set(updateDraftAtom, DRAFTS.server);
 
   await Promise.all([store.set(startApplyAtom, []), store.set(startApplyAtom, [])]);
 
@@ -40,7 +36,7 @@ it('starts no second run on a second call', async () => {
 
 it('returns a session that is connected at the new address', async () => {
   const { store } = await createSessionStore();
-  await applyDraft(store, ADDRESS_DRAFT);
+  await applyDraft(store, DRAFTS.address);
 
   store.set(leaveApplyAtom);
 
@@ -54,7 +50,7 @@ describe('the draft', () => {
   it('is discarded after a verified run', async () => {
     const { store } = await createSessionStore();
 
-    await applyDraft(store, SERVER_DRAFT);
+    await applyDraft(store, DRAFTS.server);
 
     expect(store.get(configDraftAtom)).toEqual({});
   });
@@ -63,17 +59,17 @@ describe('the draft', () => {
     const { site, store } = await createSessionStore();
     site.failNextCall('upload');
 
-    await applyDraft(store, PASSWORD_DRAFT);
+    await applyDraft(store, DRAFTS.password);
     store.set(leaveApplyAtom);
 
-    expect(store.get(configDraftAtom)).toEqual(PASSWORD_DRAFT);
+    expect(store.get(configDraftAtom)).toEqual(DRAFTS.password);
   });
 
   it('keeps SSH off when only the second run failed', async () => {
     const { site, store } = await createSessionStore();
     site.injectFault({ kind: 'error', callKind: 'apply', callIndex: 1 });
 
-    await applyDraft(store, { ...SERVER_DRAFT, 'security.sshEnabled': false }, [
+    await applyDraft(store, { ...DRAFTS.server, 'security.sshEnabled': false }, [
       { field: 'security.sshEnabled', code: 'sshDisabled' },
     ]);
 
@@ -84,10 +80,10 @@ describe('the draft', () => {
     const { site, store } = await createSessionStore();
     site.injectFault({ kind: 'ignoredField', field: 'server.port' });
 
-    await applyDraft(store, { ...SERVER_DRAFT, ...PASSWORD_DRAFT });
+    await applyDraft(store, { ...DRAFTS.server, ...DRAFTS.password });
     store.set(leaveApplyAtom);
 
-    expect(store.get(configDraftAtom)).toEqual(SERVER_DRAFT);
+    expect(store.get(configDraftAtom)).toEqual(DRAFTS.server);
   });
 });
 
@@ -95,7 +91,7 @@ describe('the history', () => {
   it('gets a verified record with both addresses', async () => {
     const { store } = await createSessionStore();
 
-    await applyDraft(store, ADDRESS_DRAFT);
+    await applyDraft(store, DRAFTS.address);
 
     expect(store.get(historyAtom)).toMatchObject([
       { status: 'verified', oldAddress: '10.20.4.50', newAddress: '10.20.4.60' },
@@ -105,7 +101,7 @@ describe('the history', () => {
   it('keeps one record for a run that is retried', async () => {
     const { site, store } = await createSessionStore();
     site.failNextCall('upload');
-    await applyDraft(store, SERVER_DRAFT);
+    await applyDraft(store, DRAFTS.server);
 
     await store.set(retryApplyAtom);
 
@@ -115,7 +111,7 @@ describe('the history', () => {
   it('keeps the old address and the password change of an earlier attempt', async () => {
     const { site, store } = await createSessionStore();
     site.injectFault({ kind: 'ignoredField', field: 'server.port' });
-    await applyDraft(store, { ...SERVER_DRAFT, ...ADDRESS_DRAFT, ...PASSWORD_DRAFT });
+    await applyDraft(store, { ...DRAFTS.server, ...DRAFTS.address, ...DRAFTS.password });
 
     await resolveWithTimers(store.set(retryApplyAtom));
 
@@ -127,7 +123,7 @@ describe('the history', () => {
   it('has an interrupted record when the app is killed during a retry', async () => {
     const { site, phone, store } = await createSessionStore();
     site.failNextCall('upload');
-    await applyDraft(store, ADDRESS_DRAFT);
+    await applyDraft(store, DRAFTS.address);
     site.injectFault({ kind: 'silence', callKind: 'move' });
     void store.set(retryApplyAtom);
     await advanceTimersUntil(() => site.getPendingFaults().length === 0);
@@ -142,7 +138,7 @@ describe('the history', () => {
     site.failNextCall('apply');
     site.injectFault({ kind: 'error', callKind: 'upload', callIndex: 1 });
 
-    await applyDraft(store, ADDRESS_DRAFT);
+    await applyDraft(store, DRAFTS.address);
 
     expect(store.get(applySnapshotAtom).outcome.controllerState).toBe('mayApplyAtRestart');
     expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
@@ -152,7 +148,7 @@ describe('the history', () => {
     const { site, store } = await createSessionStore();
     site.injectFault({ kind: 'ignoredField', field: 'network.ip' });
 
-    await applyDraft(store, { ...SERVER_DRAFT, ...ADDRESS_DRAFT });
+    await applyDraft(store, { ...DRAFTS.server, ...DRAFTS.address });
 
     expect(store.get(historyAtom)).toMatchObject([{ status: 'notVerified' }]);
   });
@@ -174,7 +170,7 @@ describe('the history', () => {
       .spyOn(services.history, 'recordRunOutcome')
       .mockRejectedValue(new Error('storage is full'));
 
-    await applyDraft(store, SERVER_DRAFT);
+    await applyDraft(store, DRAFTS.server);
 
     expect(store.get(hasRecordUpdateFailedAtom)).toBe(true);
   });

@@ -1,7 +1,7 @@
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
 import { LOADING_DOCK } from '@dev/simulator/defaultControllers';
-import { createSessionStore } from '@test/createSessionStore';
-import { startTestSession } from '@test/startTestSession';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { startTestSession } from '@test/fixtures/startTestSession';
 
 import {
   configDraftAtom,

@@ -1,10 +1,10 @@
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE, LOADING_DOCK } from '@dev/simulator/defaultControllers';
-import { createSessionStore } from '@test/createSessionStore';
 import { createFakeController } from '@test/fakes/fakeController';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createConfig } from '@test/fixtures/createConfig';
-import { startTestSession } from '@test/startTestSession';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { startTestSession } from '@test/fixtures/startTestSession';
 
 import { controllerLoginAtom } from './login';
 import { activeConfigAtom, sessionAtom } from './session';

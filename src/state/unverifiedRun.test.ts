@@ -4,10 +4,10 @@ import { toPasswordInputs } from '@controller/config/configInputs';
 import { TEMPORARY_CONFIG_PATH } from '@controller/protocol/commands';
 import { NEW_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
-import { resolveWithTimers } from '@test/advanceTimers';
-import { createSessionStore } from '@test/createSessionStore';
 import { DRAFTS, OLD_IP } from '@test/fixtures/applyFixture';
-import { startTestSession } from '@test/startTestSession';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { startTestSession } from '@test/fixtures/startTestSession';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { applySnapshotAtom, leaveApplyAtom, startApplyAtom } from './apply';
 import { configDraftAtom, discardDraftAtom, parsedDraftAtom, updateDraftAtom } from './configDraft';

@@ -12,12 +12,10 @@ import {
   editSection,
   launchApp,
   logInAndTrust,
-  submitLogin,
-  typeText,
 } from './installerSteps';
-import { launchServices } from '../launchServices';
-import { pressButtons } from '../pressButtons';
-import { advanceTime, renderApp } from '../renderApp';
+import { launchServices } from '../fixtures/launchServices';
+import { advanceTime, renderApp } from '../screens/renderApp';
+import { pressButtons, submitLogin, typeText } from '../screens/userActions';
 
 describe('1. a fresh install with no adapter', () => {
   beforeEach(async () => {

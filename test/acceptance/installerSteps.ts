@@ -1,10 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-import { TEST_LOGIN } from '@dev/simulator/credentials';
-
-import { launchServices } from '../launchServices';
-import { pressButtons } from '../pressButtons';
-import { advanceTime, renderApp } from '../renderApp';
+import { launchServices } from '../fixtures/launchServices';
+import { advanceTime, renderApp } from '../screens/renderApp';
+import { fillFields, pressButtons, submitLogin } from '../screens/userActions';
 
 export const CONTROLLER_ROW = /^front-entrance/;
 
@@ -15,17 +11,6 @@ const APPLY_DURATION_MS = 15_000;
 export async function launchApp(options?: Parameters<typeof launchServices>[0]): Promise<void> {
   await renderApp(await launchServices(options));
   await advanceTime(MDNS_DELAY_MS);
-}
-
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-/** Starts on Login. */
-export async function submitLogin(password = TEST_LOGIN.password): Promise<void> {
-  typeText('Username', TEST_LOGIN.username);
-  typeText('Password', password);
-  await pressButtons('Log in');
 }
 
 /** Starts on Discovery and ends on the overview. */
@@ -41,7 +26,7 @@ export async function editSection(
   textsByLabel: Record<string, string>,
 ): Promise<void> {
   await pressButtons(section);
-  Object.entries(textsByLabel).forEach(([label, text]) => typeText(label, text));
+  fillFields(textsByLabel);
   await pressButtons('Done');
 }
 

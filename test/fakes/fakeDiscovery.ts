@@ -11,7 +11,7 @@ import type { Endpoint } from '@controller/transports';
 
 import type { FakeController } from './fakeController';
 import { ReplyScript } from './replyScript';
-import { SITE_LINK } from '../fixtures/siteLink';
+import { SITE_LINK } from '../fixtures/links';
 
 function toAnnouncedIdentity({
   identity: { mac, name, model },

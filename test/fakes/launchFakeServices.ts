@@ -1,9 +1,9 @@
 import type { Services } from '@services/createServices';
 
-import { launchServices } from '../launchServices';
 import { createFakeController, type FakeController } from './fakeController';
 import { FakeControllerLink } from './fakeControllerLink';
 import { FakeDiscovery } from './fakeDiscovery';
+import { launchServices } from '../fixtures/launchServices';
 
 export interface FakeServices extends Services {
   controllerLink: FakeControllerLink;

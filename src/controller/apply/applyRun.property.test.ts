@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { NEW_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { FAULT_KINDS } from '@dev/simulator/faults';
 import { createApplyFixture, DRAFTS, NEW_IP } from '@test/fixtures/applyFixture';
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 /** The longest run without a fault, with an address, a password and SSH off, makes fewer calls. */
 const MAX_CALL_INDEX = 22;

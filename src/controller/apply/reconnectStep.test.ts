@@ -1,6 +1,6 @@
 import { LOADING_DOCK } from '@dev/simulator/defaultControllers';
-import { advanceTimersUntil } from '@test/advanceTimers';
 import { createApplyFixture, DRAFTS, NEW_IP, OLD_IP } from '@test/fixtures/applyFixture';
+import { advanceTimersUntil } from '@test/setup/advanceTimers';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

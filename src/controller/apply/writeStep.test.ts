@@ -1,7 +1,7 @@
 import { NON_ASCII_PASSWORD, SHELL_CHARACTER_PASSWORD } from '@dev/simulator/credentials';
 import { CONFIG_PATH } from '@dev/simulator/firmware/doorctl';
-import { advanceTimersUntil } from '@test/advanceTimers';
 import { createApplyFixture, DRAFTS, NEW_IP, OLD_IP } from '@test/fixtures/applyFixture';
+import { advanceTimersUntil } from '@test/setup/advanceTimers';
 
 import { toPasswordInputs } from '../config/configInputs';
 

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { parseConfigFile } from '@dev/simulator/firmware/deviceConfig';
 import { createConfig } from '@test/fixtures/createConfig';
-import { SITE_LINK } from '@test/fixtures/siteLink';
+import { SITE_LINK } from '@test/fixtures/links';
 import { typedTextArbitrary } from '@test/fixtures/typedTextArbitrary';
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 import { normalizeInput } from './configInputs';
 import { parseConfigDraft } from './parseConfigDraft';

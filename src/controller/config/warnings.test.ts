@@ -1,6 +1,6 @@
 import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { createConfig } from '@test/fixtures/createConfig';
-import { SITE_LINK } from '@test/fixtures/siteLink';
+import { SITE_LINK } from '@test/fixtures/links';
 
 import { findWarnings } from './warnings';
 

@@ -1,4 +1,4 @@
-import { SITE_LINK } from '@test/fixtures/siteLink';
+import { SITE_LINK } from '@test/fixtures/links';
 
 import { getControllerEndpoint } from './getControllerEndpoint';
 

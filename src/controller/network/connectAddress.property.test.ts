@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { isIP } from 'node:net';
 
-import { SITE_LINK } from '@test/fixtures/siteLink';
+import { SITE_LINK } from '@test/fixtures/links';
 import { typedTextArbitrary } from '@test/fixtures/typedTextArbitrary';
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 import { normalizeConnectAddress, parseConnectAddress } from './connectAddress';
 

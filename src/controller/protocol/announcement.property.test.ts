@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 import { parseBanner, parseTxtRecord, sanitizeDisplayText } from './announcement';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createConfig } from '@test/fixtures/createConfig';
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 import {
   MAX_REASON_LENGTH,

@@ -1,5 +1,5 @@
-import { resolveWithTimers } from '@test/advanceTimers';
 import { createSessionFixture } from '@test/fixtures/sessionFixture';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { hasExcessiveDrift, measureClockOffset, synchronizeClock } from './clock';
 

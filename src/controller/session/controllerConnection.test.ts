@@ -1,7 +1,7 @@
 import { createSuccess } from '@dev/simulator/firmware/doorctl';
-import { resolveWithTimers } from '@test/advanceTimers';
 import { createConfig } from '@test/fixtures/createConfig';
 import { createSessionFixture } from '@test/fixtures/sessionFixture';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,7 +1,7 @@
 import { WRONG_PASSWORD } from '@dev/simulator/credentials';
 import { LOADING_DOCK } from '@dev/simulator/defaultControllers';
-import { advanceTimersUntil, resolveWithTimers } from '@test/advanceTimers';
 import { createLinkFixture } from '@test/fixtures/sessionFixture';
+import { advanceTimersUntil, resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { createControllerLink } from './controllerLink';
 import { SshError } from '../sshError';

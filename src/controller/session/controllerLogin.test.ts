@@ -1,7 +1,7 @@
 import { WRONG_PASSWORD } from '@dev/simulator/credentials';
 import { FRONT_ENTRANCE, LOADING_DOCK } from '@dev/simulator/defaultControllers';
-import { resolveWithTimers } from '@test/advanceTimers';
 import { createLinkFixture } from '@test/fixtures/sessionFixture';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { createControllerLogin } from './controllerLogin';
 

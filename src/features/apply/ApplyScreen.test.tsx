@@ -10,11 +10,11 @@ import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createSimulatedSite } from '@dev/simulator/simulatedSite';
 import { parsedDraftAtom } from '@state/configDraft';
 import { DRAFTS } from '@test/fixtures/applyFixture';
-import { launchServices } from '@test/launchServices';
-import { mockBackButton } from '@test/mockBackButton';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, openRoute } from '@test/renderApp';
-import { renderOverview } from '@test/renderOverview';
+import { launchServices } from '@test/fixtures/launchServices';
+import { mockBackButton } from '@test/screens/mockBackButton';
+import { advanceTime, openRoute } from '@test/screens/renderApp';
+import { renderOverview } from '@test/screens/renderOverview';
+import { pressButtons } from '@test/screens/userActions';
 
 jest.mock('expo-keep-awake');
 

@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { EndpointProbeResult } from '@controller/discovery/types';
 import { FRONT_ENTRANCE, PARKING_GATE } from '@dev/simulator/defaultControllers';
 import { type FakeServices, launchFakeServices } from '@test/fakes/launchFakeServices';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import { pressButtons, typeText } from '@test/screens/userActions';
 
 let services: FakeServices;
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function typeAddress(address: string) {
-  fireEvent.changeText(screen.getByLabelText('Address'), address);
+  typeText('Address', address);
 }
 
 it('opens Login for the controller that answers', async () => {
@@ -71,7 +71,7 @@ it('shows the normalized address when the field loses focus', () => {
 });
 
 it.each(['0', '65536'])('refuses port %s', (port) => {
-  fireEvent.changeText(screen.getByLabelText('Port'), port);
+  typeText('Port', port);
 
   expect(screen.getByText('Enter a port from 1 to 65535')).toBeOnTheScreen();
 });

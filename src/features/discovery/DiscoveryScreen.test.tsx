@@ -8,9 +8,9 @@ import { FRONT_ENTRANCE, LOADING_DOCK, PARKING_GATE } from '@dev/simulator/defau
 import { createFakeController } from '@test/fakes/fakeController';
 import { type FakeServices, launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createHistoryRecord } from '@test/fixtures/history';
-import { SITE_LINK } from '@test/fixtures/siteLink';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { SITE_LINK } from '@test/fixtures/links';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import { pressButtons, typeText } from '@test/screens/userActions';
 
 import { nowMsAtom } from './discoveryAtoms';
 
@@ -141,13 +141,13 @@ describe('the list', () => {
   });
 
   it.each(['Front ', 'a13f', 'A1:3F'])('keeps only the match for the search "%s"', (query) => {
-    fireEvent.changeText(screen.getByLabelText('Search by name or MAC'), query);
+    typeText('Search by name or MAC', query);
 
     expect(listRowNames()).toEqual(['front-entrance']);
   });
 
   it('returns from a search without a match', async () => {
-    fireEvent.changeText(screen.getByLabelText('Search by name or MAC'), 'kitchen');
+    typeText('Search by name or MAC', 'kitchen');
 
     await pressButtons('Show all controllers');
 

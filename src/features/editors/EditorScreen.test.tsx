@@ -5,8 +5,8 @@ import { configDraftAtom } from '@state/configDraft';
 import { createFakeController } from '@test/fakes/fakeController';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createConfig } from '@test/fixtures/createConfig';
-import { pressButtons } from '@test/pressButtons';
-import { renderOverview } from '@test/renderOverview';
+import { renderOverview } from '@test/screens/renderOverview';
+import { doublePressButton, pressButtons, typeText } from '@test/screens/userActions';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -20,13 +20,13 @@ async function openEditor(title: string, config = createConfig()) {
   return { ...services, store };
 }
 
-function typeText(label: string, text: string) {
+function focusAndTypeText(label: string, text: string) {
   fireEvent(screen.getByLabelText(label), 'focus');
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  typeText(label, text);
 }
 
 function typeTextAndBlur(label: string, text: string) {
-  typeText(label, text);
+  focusAndTypeText(label, text);
   fireEvent(screen.getByLabelText(label), 'blur');
 }
 
@@ -34,14 +34,14 @@ describe('a text field', () => {
   it('shows the old value once it is changed', async () => {
     await openEditor('Network');
 
-    typeText('IP address', '10.20.4.60');
+    focusAndTypeText('IP address', '10.20.4.60');
 
     expect(screen.getByText('Was 10.20.4.50')).toBeOnTheScreen();
   });
 
   it('returns to the active value on undo', async () => {
     await openEditor('Network');
-    typeText('IP address', '10.20.4.60');
+    focusAndTypeText('IP address', '10.20.4.60');
 
     await pressButtons('Undo change to IP address');
 
@@ -51,7 +51,7 @@ describe('a text field', () => {
   it('shows no error while an address is only unfinished', async () => {
     await openEditor('Network');
 
-    typeText('IP address', '10.20.');
+    focusAndTypeText('IP address', '10.20.');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -59,7 +59,7 @@ describe('a text field', () => {
   it('shows an error at once when more characters cannot resolve it', async () => {
     await openEditor('Network');
 
-    typeText('IP address', '10.20.400');
+    focusAndTypeText('IP address', '10.20.400');
 
     expect(screen.getByText('Invalid address')).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('a text field', () => {
 describe('leaving an editor', () => {
   it.each(['Done', 'Back'])('keeps the edits after %s', async (buttonName) => {
     await openEditor('Server');
-    typeText('Server port', '8443');
+    focusAndTypeText('Server port', '8443');
 
     await pressButtons(buttonName);
 
@@ -111,7 +111,7 @@ describe('leaving an editor', () => {
 
   it('normalizes the field that still has the focus', async () => {
     await openEditor('Network');
-    typeText('IP address', '10.20.4.60/16');
+    focusAndTypeText('IP address', '10.20.4.60/16');
 
     await pressButtons('Done', 'Network');
 
@@ -120,12 +120,8 @@ describe('leaving an editor', () => {
 
   it('stops at the overview after a double tap on Done', async () => {
     await openEditor('Server');
-    const doneButton = screen.getByRole('button', { name: 'Done' });
 
-    await act(async () => {
-      fireEvent.press(doneButton);
-      fireEvent.press(doneButton);
-    });
+    await doublePressButton('Done');
 
     expect(screen).toHavePathname('/controller');
   });
@@ -133,7 +129,7 @@ describe('leaving an editor', () => {
 
 it('shows a lost connection and keeps the typed text', async () => {
   const { controllerLink } = await openEditor('Server');
-  typeText('Server host', 'access.hq');
+  focusAndTypeText('Server host', 'access.hq');
 
   await act(async () => controllerLink.dropConnections());
 
@@ -192,7 +188,7 @@ describe('the time zone picker', () => {
     const { store } = await openEditor('Time');
     await pressButtons('Time zone');
 
-    typeText('Search city or region', 'new york');
+    focusAndTypeText('Search city or region', 'new york');
     fireEvent.press(screen.getByRole('radio'));
 
     expect(store.get(configDraftAtom)).toEqual({ 'time.timezone': 'America/New_York' });
@@ -203,7 +199,7 @@ describe('security', () => {
   it('updates the checklist as the password is typed', async () => {
     await openEditor('Security');
 
-    typeText('New password', NEW_PASSWORD.slice(0, 3));
+    focusAndTypeText('New password', NEW_PASSWORD.slice(0, 3));
 
     expect(screen.getByLabelText('At least one letter: met')).toBeOnTheScreen();
     expect(screen.getByLabelText('At least one digit: not met')).toBeOnTheScreen();
@@ -212,7 +208,7 @@ describe('security', () => {
   it('reports no mismatch before the password has been repeated', async () => {
     await openEditor('Security');
 
-    typeText('New password', NEW_PASSWORD);
+    focusAndTypeText('New password', NEW_PASSWORD);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -235,8 +231,8 @@ describe('security', () => {
 
   it('clears both password inputs on undo', async () => {
     const { store } = await openEditor('Security');
-    typeText('New password', NEW_PASSWORD);
-    typeText('Repeat new password', NEW_PASSWORD);
+    focusAndTypeText('New password', NEW_PASSWORD);
+    focusAndTypeText('Repeat new password', NEW_PASSWORD);
 
     await pressButtons('Undo change to New password');
 

@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createSimulatedSite } from '@dev/simulator/simulatedSite';
-import { launchServices } from '@test/launchServices';
-import { pressButtons } from '@test/pressButtons';
-import { openRoute, renderApp } from '@test/renderApp';
+import { launchServices } from '@test/fixtures/launchServices';
+import { openRoute, renderApp } from '@test/screens/renderApp';
+import { pressButtons } from '@test/screens/userActions';
 
 it('opens on the first launch', async () => {
   await renderApp(await launchServices(), { isFirstLaunch: true });

@@ -4,8 +4,8 @@ import { createSimulatedPhone, type SimulatedPhone } from '@dev/simulator/simula
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createDoorRecords, toHistoryEntries } from '@test/fixtures/history';
-import { pressButtons } from '@test/pressButtons';
-import { openRoute, renderApp } from '@test/renderApp';
+import { openRoute, renderApp } from '@test/screens/renderApp';
+import { pressButtons, typeText } from '@test/screens/userActions';
 
 const [FIRST_RECORD, SECOND_RECORD] = createDoorRecords(2);
 const PROFILE_RECORD = { ...SECOND_RECORD, profile: { id: 'profile-1', name: 'Head office' } };
@@ -24,7 +24,7 @@ function listHostnames() {
 }
 
 function searchHistory(query: string) {
-  fireEvent.changeText(screen.getByLabelText('Name, address or MAC'), query);
+  typeText('Name, address or MAC', query);
 }
 
 function readSharedText(phone: SimulatedPhone) {

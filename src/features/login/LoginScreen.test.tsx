@@ -7,12 +7,12 @@ import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { createSimulatedPhone, type SimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { loginTargetAtom } from '@state/login';
 import { type FakeServices, launchFakeServices } from '@test/fakes/launchFakeServices';
-import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 import { createHistoryRecord } from '@test/fixtures/history';
-import { SITE_LINK } from '@test/fixtures/siteLink';
-import { mockBackButton } from '@test/mockBackButton';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, openRoute, renderApp } from '@test/renderApp';
+import { SITE_LINK } from '@test/fixtures/links';
+import { storeProfilePassword } from '@test/fixtures/storeProfilePassword';
+import { mockBackButton } from '@test/screens/mockBackButton';
+import { advanceTime, openRoute, renderApp } from '@test/screens/renderApp';
+import { pressButtons, submitLogin } from '@test/screens/userActions';
 
 const CONTROLLER_ROW = /front-entrance/;
 const DEFAULT_PASSWORD_SWITCH = 'Use stored default password';
@@ -29,12 +29,6 @@ beforeEach(async () => {
 async function renderLogin() {
   await renderApp(services);
   await pressButtons(CONTROLLER_ROW);
-}
-
-async function submitLogin(password = TEST_LOGIN.password) {
-  fireEvent.changeText(screen.getByLabelText('Username'), TEST_LOGIN.username);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressButtons('Log in');
 }
 
 function toggleSwitch(name: string) {
@@ -276,11 +270,7 @@ describe('with a stored default password', () => {
 
   it('sends the password of the profile that configured the controller', async () => {
     const { profiles, controllerLink } = services;
-    const settings = createProfileSettings();
-    await profiles.saveProfile(
-      { profileId: null, settings, newPassword: SITE_PROFILE_PASSWORD },
-      '',
-    );
+    await storeProfilePassword(services);
     jest.spyOn(profiles, 'findPasswordProfile').mockReturnValue(profiles.getSnapshot()[0]);
     await renderLogin();
 

@@ -1,17 +1,16 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import type { ConfigDraft } from '@controller/config/types';
-import { TEST_LOGIN } from '@dev/simulator/credentials';
 import { enterBackgroundAtom } from '@state/appLifecycle';
 import { configDraftAtom } from '@state/configDraft';
 import { createFakeController } from '@test/fakes/fakeController';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { DRAFTS } from '@test/fixtures/applyFixture';
-import { mockBackButton } from '@test/mockBackButton';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, openRoute, renderApp } from '@test/renderApp';
-import { renderOverview } from '@test/renderOverview';
-import { startTestSession } from '@test/startTestSession';
+import { startTestSession } from '@test/fixtures/startTestSession';
+import { mockBackButton } from '@test/screens/mockBackButton';
+import { advanceTime, openRoute, renderApp } from '@test/screens/renderApp';
+import { renderOverview } from '@test/screens/renderOverview';
+import { pressButtons, submitLogin } from '@test/screens/userActions';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -184,9 +183,8 @@ it('returns to the edits through Login after the background timeout', async () =
   await advanceTime(3 * MINUTE_MS);
 
   await pressButtons('Log in again');
-  fireEvent.changeText(screen.getByLabelText('Username'), TEST_LOGIN.username);
-  fireEvent.changeText(screen.getByLabelText('Password'), TEST_LOGIN.password);
-  await pressButtons('Log in', 'Trust');
+  await submitLogin();
+  await pressButtons('Trust');
 
   expect(screen.getByText('Connected')).toBeOnTheScreen();
   expect(screen.getByText('1 change')).toBeOnTheScreen();

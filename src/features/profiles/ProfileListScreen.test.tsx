@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { toPasswordInputs } from '@controller/config/configInputs';
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
@@ -6,11 +6,11 @@ import { FRONT_ENTRANCE } from '@dev/simulator/defaultControllers';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createSimulatedSite } from '@dev/simulator/simulatedSite';
 import { createRunStart } from '@test/fixtures/history';
-import { launchServices } from '@test/launchServices';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { renderOverview } from '@test/renderOverview';
-import { storeProfilePassword } from '@test/storeProfilePassword';
+import { launchServices } from '@test/fixtures/launchServices';
+import { storeProfilePassword } from '@test/fixtures/storeProfilePassword';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import { renderOverview } from '@test/screens/renderOverview';
+import { fillFields, pressButtons } from '@test/screens/userActions';
 
 const PASSWORD_IN_USE_TITLE = '1 controller has this profile’s password';
 const REQUIRED_TEXTS = {
@@ -33,12 +33,6 @@ beforeEach(async () => {
 async function openFromList(...buttonNames) {
   await renderApp(services, { initialUrl: '/profiles' });
   await pressButtons(...buttonNames);
-}
-
-function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
 }
 
 function fillPassword(password) {

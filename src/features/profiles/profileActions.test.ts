@@ -6,9 +6,9 @@ import {
   updateDraftAtom,
 } from '@state/configDraft';
 import { endSessionAtom, readActiveConfigAtom } from '@state/sessionActions';
-import { createSessionStore } from '@test/createSessionStore';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
-import { startTestSession } from '@test/startTestSession';
+import { createSessionStore } from '@test/fixtures/createSessionStore';
+import { startTestSession } from '@test/fixtures/startTestSession';
 
 import { deleteProfileAtom, deleteProfilePasswordAtom, saveProfileAtom } from './profileActions';
 

@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { FRONT_ENTRANCE, LOADING_DOCK } from '@dev/simulator/defaultControllers';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, openRoute, renderApp } from '@test/renderApp';
+import { advanceTime, openRoute, renderApp } from '@test/screens/renderApp';
+import { pressButtons, typeText } from '@test/screens/userActions';
 
 const HOST_KEY = { hostKeyType: 'ssh-ed25519', fingerprintSha256: 'SHA256:nT8xQm2L0vKc' };
 
@@ -66,7 +66,7 @@ describe('trusted controllers', () => {
     await renderSettings();
     await pressButtons('Trusted controllers');
 
-    fireEvent.changeText(screen.getByLabelText('Search by name or MAC'), 'b2:07');
+    typeText('Search by name or MAC', 'b2:07');
 
     expect(screen.getByText(/^02:4C/)).toHaveTextContent('02:4C:57:10:B2:07');
   });

@@ -5,7 +5,7 @@ import {
   TEST_LOGIN,
 } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 const PROMPT = 'Unlock';
 const NEW_LOGIN = { ...TEST_LOGIN, password: NEW_PASSWORD };

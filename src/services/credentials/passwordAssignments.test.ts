@@ -2,7 +2,7 @@ import { NEW_PASSWORD, SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials'
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 import { createRunStart } from '@test/fixtures/history';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 const { identity } = createRunStart();
 const MANUAL_PASSWORD_RUN = { hasNewPassword: true };

@@ -4,7 +4,7 @@ import { NEW_PASSWORD } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createConfig } from '@test/fixtures/createConfig';
 import { createRunStart } from '@test/fixtures/history';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 const PROFILE = { id: 'profile-1', name: '=Café', passwordId: null };
 const LABELS = {

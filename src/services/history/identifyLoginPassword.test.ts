@@ -2,8 +2,8 @@ import { NEW_PASSWORD, SITE_PROFILE_PASSWORD, TEST_LOGIN } from '@dev/simulator/
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 import { createHistoryRecord } from '@test/fixtures/history';
-import { launchServices } from '@test/launchServices';
-import { storeProfilePassword } from '@test/storeProfilePassword';
+import { launchServices } from '@test/fixtures/launchServices';
+import { storeProfilePassword } from '@test/fixtures/storeProfilePassword';
 
 import type { HistoryRecord } from './historyRecord';
 import { identifyLoginPassword } from './identifyLoginPassword';

@@ -1,11 +1,11 @@
 import { FRONT_ENTRANCE, LOADING_DOCK } from '@dev/simulator/defaultControllers';
 import type { SiteOptions } from '@dev/simulator/simulatedSite';
-import { resolveWithTimers } from '@test/advanceTimers';
 import {
   createDiscoveryFixture,
   registerDiscoveryHooks,
 } from '@test/fixtures/createDiscoveryFixture';
 import { createHistoryRecord } from '@test/fixtures/history';
+import { resolveWithTimers } from '@test/setup/advanceTimers';
 
 import { locateController } from './locateController';
 

@@ -1,7 +1,7 @@
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
-import { launchServices } from '@test/launchServices';
+import { launchServices } from '@test/fixtures/launchServices';
 
 const PROMPT = 'Unlock';
 const SETTINGS = createProfileSettings();

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
+import { launchServices } from '@test/fixtures/launchServices';
 import { STORED_DATA_VERSION_1 } from '@test/fixtures/storedDataVersion1';
-import { launchServices } from '@test/launchServices';
-import { propertyOptions } from '@test/propertyOptions';
+import { propertyOptions } from '@test/setup/propertyOptions';
 
 function createDamagedTextArbitrary(validText) {
   const { data } = JSON.parse(validText);

@@ -1,8 +1,8 @@
 import { SITE_PROFILE_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
+import { launchServices } from '@test/fixtures/launchServices';
 import { STORED_DATA_VERSION_1 } from '@test/fixtures/storedDataVersion1';
-import { launchServices } from '@test/launchServices';
 
 function createVersion1Phone(overrides = {}) {
   const phone = createSimulatedPhone();

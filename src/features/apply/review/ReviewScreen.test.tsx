@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
 import type { ConfigDraft } from '@controller/config/types';
@@ -7,9 +7,9 @@ import { createFakeController } from '@test/fakes/fakeController';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { DRAFTS } from '@test/fixtures/applyFixture';
 import { createConfig } from '@test/fixtures/createConfig';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime } from '@test/renderApp';
-import { renderOverview } from '@test/renderOverview';
+import { advanceTime } from '@test/screens/renderApp';
+import { renderOverview } from '@test/screens/renderOverview';
+import { doublePressButton, pressButtons } from '@test/screens/userActions';
 
 async function openReview(draft: ConfigDraft) {
   const controller = createFakeController();
@@ -92,12 +92,8 @@ describe('a warning', () => {
 
 it('starts one run on a double tap', async () => {
   const { history } = await openReview(DRAFTS.server);
-  const applyButton = getButton('Write and activate');
 
-  await act(async () => {
-    fireEvent.press(applyButton);
-    fireEvent.press(applyButton);
-  });
+  await doublePressButton('Write and activate');
   await advanceTime(0);
 
   expect(history.getSnapshot()).toHaveLength(1);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { NEW_PASSWORD, SITE_PROFILE_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
@@ -8,9 +8,9 @@ import { createFakeController } from '@test/fakes/fakeController';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createConfig } from '@test/fixtures/createConfig';
 import { createRunStart } from '@test/fixtures/history';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, openRoute, renderApp } from '@test/renderApp';
-import { storeProfilePassword } from '@test/storeProfilePassword';
+import { storeProfilePassword } from '@test/fixtures/storeProfilePassword';
+import { advanceTime, openRoute, renderApp } from '@test/screens/renderApp';
+import { pressButtons, submitLogin } from '@test/screens/userActions';
 
 const RUN = createRunStart();
 
@@ -32,9 +32,8 @@ async function renderUnverifiedRun({
 
   async function runCheck() {
     await pressButtons('Check now');
-    fireEvent.changeText(screen.getByLabelText('Username'), TEST_LOGIN.username);
-    fireEvent.changeText(screen.getByLabelText('Password'), password);
-    await pressButtons('Log in', 'Trust');
+    await submitLogin(password);
+    await pressButtons('Trust');
     await advanceTime(0);
   }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SITE_PROFILE_PASSWORD } from '@dev/simulator/credentials';
 import { LOADING_DOCK } from '@dev/simulator/defaultControllers';
@@ -9,9 +9,9 @@ import { launchFakeServices } from '@test/fakes/launchFakeServices';
 import { createConfig } from '@test/fixtures/createConfig';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 import { createRunStart } from '@test/fixtures/history';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime } from '@test/renderApp';
-import { renderOverview } from '@test/renderOverview';
+import { advanceTime } from '@test/screens/renderApp';
+import { renderOverview } from '@test/screens/renderOverview';
+import { doublePressButton, pressButtons, typeText } from '@test/screens/userActions';
 
 const CLOCK_OFFSET_MS = -8 * 60_000;
 const PROBE_DELAY_MS = 800;
@@ -54,7 +54,7 @@ function recordOtherController(profile = null) {
 async function openSheet() {
   store = await renderOverview(services);
   await pressButtons('Use profile');
-  fireEvent.changeText(screen.getByLabelText('Door name'), 'Lobby');
+  typeText('Door name', 'Lobby');
 }
 
 async function openSheetDuringProbe() {
@@ -104,19 +104,15 @@ describe('with a profile', () => {
 
   it('prompts once for a double tap', async () => {
     await openSheet();
-    const button = screen.getByRole('button', { name: 'Continue to review' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton('Continue to review');
 
     expect(phone.promptCount).toBe(1);
   });
 
   it('takes a typed address over the proposal', async () => {
     await openSheet();
-    fireEvent.changeText(screen.getByLabelText('IP address'), '10,20,4,077');
+    typeText('IP address', '10,20,4,077');
 
     await pressButtons('Continue to review');
 
@@ -125,7 +121,7 @@ describe('with a profile', () => {
 
   it('refuses a door name without a letter or digit', async () => {
     await openSheet();
-    fireEvent.changeText(screen.getByLabelText('Door name'), ' - ');
+    typeText('Door name', ' - ');
 
     await pressButtons('Continue to review');
 
@@ -226,8 +222,8 @@ describe('with a profile', () => {
     phone.invalidateBiometrics();
     await pressButtons('Continue to review', 'Enter password again');
     await advanceTime(1000);
-    fireEvent.changeText(screen.getByLabelText('New password'), SITE_PROFILE_PASSWORD);
-    fireEvent.changeText(screen.getByLabelText('Repeat new password'), SITE_PROFILE_PASSWORD);
+    typeText('New password', SITE_PROFILE_PASSWORD);
+    typeText('Repeat new password', SITE_PROFILE_PASSWORD);
 
     await pressButtons('Save', 'Use profile', 'Continue to review');
 

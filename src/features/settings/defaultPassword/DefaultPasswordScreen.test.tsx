@@ -1,11 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { NEW_PASSWORD, SHELL_CHARACTER_PASSWORD, TEST_LOGIN } from '@dev/simulator/credentials';
 import { createSimulatedPhone } from '@dev/simulator/simulatedPhone';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
-import { mockAppState } from '@test/mockAppState';
-import { pressButtons } from '@test/pressButtons';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { mockAppState } from '@test/screens/mockAppState';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import { pressButtons, typeText } from '@test/screens/userActions';
 
 const PROMPT_DURATION_MS = 1000;
 
@@ -31,10 +31,6 @@ async function renderWithOpenPrompt() {
     );
   await pressButtons('Show password');
   return { ...fixture, readPassword };
-}
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 function queryPassword() {

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { mockBackButton } from '@test/mockBackButton';
+import { mockBackButton } from '@test/screens/mockBackButton';
 
 import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';

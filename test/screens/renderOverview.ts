@@ -6,7 +6,7 @@ import { updateDraftAtom } from '@state/configDraft';
 import type { StateStore } from '@state/store';
 
 import { openRoute, renderApp } from './renderApp';
-import { startTestSession } from './startTestSession';
+import { startTestSession } from '../fixtures/startTestSession';
 
 /** Renders the overview of the front entrance, logged in, with `draft` as its pending edits. */
 export async function renderOverview(
