@@ -67,7 +67,7 @@ it.each([
   expect(postSpy.mock.calls.map(([, event]) => event.name)).toEqual(expected);
 });
 
-it('drops an event whose request fails', async () => {
+it('does not retry a failed request', async () => {
   jest.useFakeTimers();
   const { diagnostics } = await launchServices({ diagnosticsEndpoint });
   postSpy.mockRejectedValue(new Error('Network Error'));

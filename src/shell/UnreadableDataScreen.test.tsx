@@ -14,7 +14,7 @@ async function renderWithUnreadableData() {
   return phone;
 }
 
-it('says so when Retry fails too', async () => {
+it('shows an error when Retry fails', async () => {
   await renderWithUnreadableData();
 
   await pressButtons('Retry');

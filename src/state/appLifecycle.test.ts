@@ -98,7 +98,7 @@ describe('an apply run that outlasts the background timeout', () => {
     return { site, store };
   }
 
-  it('is not cut short', async () => {
+  it('is not aborted', async () => {
     const { store } = await finishRunInBackground();
 
     expect(store.get(applySnapshotAtom).outcome.status).toBe('verified');

@@ -31,7 +31,7 @@ export const isAttemptRunningAtom = atom(
   (get) => get(applyRunAtom) !== null && get(applySnapshotAtom)?.outcome === null,
 );
 
-/** Set by the background timeout, which never cuts an attempt short. */
+/** Set by the background timeout, which never aborts an attempt. */
 const isCloseDeferredAtom = atom(false);
 
 /** True from the background timeout until the next attempt. */

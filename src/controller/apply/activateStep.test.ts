@@ -70,7 +70,7 @@ describe('a rejection', () => {
 
 describe('an activation without a reply', () => {
   it.each(['dropAfterEffect', 'silenceAfterEffect', 'reboot'])(
-    'goes on to Reconnect and Verify after %s',
+    'continues with Reconnect and Verify after %s',
     async (kind) => {
       const { site, finishRun, getStepStatuses } = await createApplyFixture(DRAFTS.server);
       site.injectFault({ kind, callKind: 'apply' });

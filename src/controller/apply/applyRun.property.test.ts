@@ -136,7 +136,7 @@ async function checkCase({
 }
 
 it(
-  'keeps the four invariants under any fault, and reaches the target on Retry',
+  'recovers from any fault with an accurate outcome and no password leak',
   async () => {
     const property = fc
       .asyncProperty(caseArbitrary, checkCase)

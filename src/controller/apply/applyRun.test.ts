@@ -78,7 +78,7 @@ describe('releaseSession', () => {
     });
   });
 
-  it('returns the only open connection, which a later dispose spares', async () => {
+  it('returns the only open connection, which a later dispose leaves open', async () => {
     const { site, run, finishRun } = await createApplyFixture(DRAFTS.address, {
       activationDelayMs: 2_000,
     });

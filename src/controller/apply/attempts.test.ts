@@ -38,7 +38,7 @@ describe('Retry', () => {
     });
   });
 
-  it('makes up for the write-back when it fails in Validate', async () => {
+  it('repeats the write-back when it fails in Validate', async () => {
     const { site, controller, rebootController, retryRun } = await createStoredChangeFixture();
     site.addOrdinaryHost({ kind: 'refusing', ip: NEW_IP });
 

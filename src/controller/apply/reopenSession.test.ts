@@ -63,7 +63,7 @@ it('shares the three rejections between the addresses of one controller', async 
   expect(countRejections(site)).toBe(3);
 });
 
-it('proves an ignored password although the old address used up a rejection', async () => {
+it('detects an ignored password after a rejection at the old address', async () => {
   const { site, finishRun } = await createApplyFixture(ADDRESS_AND_PASSWORD, {
     activationDelayMs: 3_000,
   });

@@ -78,15 +78,17 @@ describe('edits', () => {
       { section: 'server', field: 'server.port', oldValue: 8080, newValue: '99999' },
     ]);
   });
+});
 
-  it('and errors never hold an invalid password', () => {
+describe('edits and errors', () => {
+  it('never hold an invalid password', () => {
     const { edits, errors } = parseDraft({ 'security.newPassword': `${NEW_PASSWORD}\n` });
 
     expect(edits).toHaveLength(1);
     expect(JSON.stringify([edits, errors])).not.toContain(NEW_PASSWORD);
   });
 
-  it('and errors ignore static inputs in DHCP mode', () => {
+  it('ignore static inputs in DHCP mode', () => {
     const result = parseDraft({
       'network.mode': 'dhcp',
       'network.ip': '10.',

@@ -50,7 +50,7 @@ describe('parseTxtRecord', () => {
 
   it.each([
     ['removes control characters from the name', 'fro\u0007nt\n\u202e', 'front'],
-    ['cuts the name at 63 code points', '🚪'.repeat(70), '🚪'.repeat(63)],
+    ['truncates the name to 63 code points', '🚪'.repeat(70), '🚪'.repeat(63)],
     ['uses the MAC for a missing name', '', '02:4C:57:10:A1:3F'],
   ])('%s', (_description, name, expected) => {
     expect(parseTxtRecord({ ...TXT, name })).toMatchObject({ name: expected });

@@ -26,8 +26,12 @@ it('rejects an identity with an invalid MAC', () => {
   expect(parseIdentity({ mac: '024C5710' })).toBeNull();
 });
 
-it('cuts a name to 63 characters and removes its control characters', () => {
-  expect(parseIdentity({ name: `\u001b${'a'.repeat(100)}` })).toMatchObject({
+it('truncates a name to 63 characters', () => {
+  expect(parseIdentity({ name: 'a'.repeat(100) })).toMatchObject({ name: 'a'.repeat(63) });
+});
+
+it('removes the control characters of a name before it truncates', () => {
+  expect(parseIdentity({ name: `\u001b${'a'.repeat(63)}` })).toMatchObject({
     name: 'a'.repeat(63),
   });
 });

@@ -119,7 +119,7 @@ describe('the login pause', () => {
     expect(login.getPauseEndMs(mac)).toBe(Date.now() + 30_000);
   });
 
-  it('holds back even the right password', async () => {
+  it('blocks a login with the correct password', async () => {
     const { site, authenticateUser, sendWrongPasswords } = createLoginFixture();
     await sendWrongPasswords(3);
 

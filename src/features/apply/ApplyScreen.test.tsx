@@ -41,10 +41,15 @@ async function applyDraft(draft: ConfigDraft, faults: Fault[] = []) {
 }
 
 describe('a running attempt', () => {
-  it('shows the current step and the awaited address', async () => {
+  it('shows the current step', async () => {
     await applyDraft(DRAFTS.address);
 
     expect(screen.getByText('front-entrance · step 4 of 5')).toBeOnTheScreen();
+  });
+
+  it('shows the awaited address', async () => {
+    await applyDraft(DRAFTS.address);
+
     expect(screen.getByText('Waiting for 10.20.4.60')).toBeOnTheScreen();
   });
 
@@ -117,12 +122,19 @@ describe('a verified run', () => {
     });
   });
 
-  it('disconnects and opens Discovery on "Next controller"', async () => {
-    const { site } = await applyDraft(DRAFTS.server);
+  it('opens Discovery on "Next controller"', async () => {
+    await applyDraft(DRAFTS.server);
 
     await pressButtons('Next controller');
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('disconnects on "Next controller"', async () => {
+    const { site } = await applyDraft(DRAFTS.server);
+
+    await pressButtons('Next controller');
+
     expect(site.countOpenResources().sshConnectionCount).toBe(0);
   });
 
@@ -178,12 +190,19 @@ describe('a failed run', () => {
     expect(screen.getByText('Controller configured')).toBeOnTheScreen();
   });
 
-  it('keeps the connection and the edits on Back', async () => {
+  it('keeps the connection on Back', async () => {
     await applyDraft(DRAFTS.server, [REJECTION]);
 
     await pressButtons('Back');
 
     expect(screen.getByText('Connected')).toBeOnTheScreen();
+  });
+
+  it('keeps the edits on Back', async () => {
+    await applyDraft(DRAFTS.server, [REJECTION]);
+
+    await pressButtons('Back');
+
     expect(screen.getByText('1 change')).toBeOnTheScreen();
   });
 });

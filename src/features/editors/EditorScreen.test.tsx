@@ -127,13 +127,21 @@ describe('leaving an editor', () => {
   });
 });
 
-it('shows a lost connection and keeps the typed text', async () => {
+it('shows a lost connection', async () => {
   const { controllerLink } = await openEditor('Server');
   focusAndTypeText('Server host', 'access.hq');
 
   await act(async () => controllerLink.dropConnections());
 
   expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+});
+
+it('keeps the typed text when the connection is lost', async () => {
+  const { controllerLink } = await openEditor('Server');
+  focusAndTypeText('Server host', 'access.hq');
+
+  await act(async () => controllerLink.dropConnections());
+
   expect(screen.getByLabelText('Server host')).toHaveDisplayValue('access.hq');
 });
 

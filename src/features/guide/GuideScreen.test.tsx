@@ -20,7 +20,7 @@ it('leads to the home screen after Start', async () => {
   expect(screen).toHavePathname('/');
 });
 
-it('says so when Start cannot be saved', async () => {
+it('shows an error when Start cannot be saved', async () => {
   const phone = createSimulatedPhone();
   await renderApp(await launchServices({ phone }), { isFirstLaunch: true });
   phone.failNextOperation('storageWrite');

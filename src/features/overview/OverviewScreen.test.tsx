@@ -74,7 +74,7 @@ describe('the clock', () => {
     [-8 * MINUTE_MS, 'Clock is 8 minutes behind'],
     [3 * DAY_MS, 'Clock is 3 days ahead'],
     [-57 * 365 * DAY_MS, 'Clock is 57 years behind'],
-  ])('words an offset of %d ms as "%s"', async (clockOffsetMs, expectedTitle) => {
+  ])('formats an offset of %d ms as "%s"', async (clockOffsetMs, expectedTitle) => {
     await openOverview({ clockOffsetMs });
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
@@ -104,14 +104,22 @@ describe('the clock', () => {
     expect(screen.getByLabelText('Clock drift, In sync')).toBeOnTheScreen();
   });
 
-  it('shows and reports a time that the controller did not keep', async () => {
+  it('shows an error when the controller does not keep the time', async () => {
+    const { controllerLink } = await openOverview({ clockOffsetMs: -8 * MINUTE_MS });
+    controllerLink.queueReply('setClock', { status: 'ok', value: null });
+
+    await pressButtons('Set to phone time');
+
+    expect(screen.getByText('Could not set the clock')).toBeOnTheScreen();
+  });
+
+  it('sends a diagnostics event when the controller does not keep the time', async () => {
     const { controllerLink, diagnostics } = await openOverview({ clockOffsetMs: -8 * MINUTE_MS });
     const reportEvent = jest.spyOn(diagnostics, 'reportEvent');
     controllerLink.queueReply('setClock', { status: 'ok', value: null });
 
     await pressButtons('Set to phone time');
 
-    expect(screen.getByText('Could not set the clock')).toBeOnTheScreen();
     expect(reportEvent).toHaveBeenCalledWith('clockSetFailed', 'stillDrifting');
   });
 });
@@ -209,7 +217,7 @@ describe('leaving', () => {
     expect(screen.getByText('Disconnect without applying?')).toBeOnTheScreen();
   });
 
-  it('stays connected when that question is canceled', async () => {
+  it('stays connected when the disconnect confirmation is canceled', async () => {
     await openOverview({ draft: DRAFTS.server });
 
     await pressButtons('Disconnect', 'Cancel');
@@ -217,7 +225,7 @@ describe('leaving', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
-  it('discards the edits when it is confirmed', async () => {
+  it('discards the edits when the disconnect is confirmed', async () => {
     const { store } = await openOverview({ draft: DRAFTS.server });
 
     await pressButtons('Disconnect', 'Discard and disconnect');

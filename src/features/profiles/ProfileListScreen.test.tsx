@@ -132,14 +132,17 @@ describe('a profile whose password a controller has', () => {
   it.each([
     ['Replace password', NEW_PASSWORD],
     ['Cancel', SITE_PROFILE_PASSWORD],
-  ])('obeys "%s" in the confirmation of a new password', async (buttonName, expectedPassword) => {
-    await openFromList('Head office', 'Edit profile');
-    fillPassword(NEW_PASSWORD);
+  ])(
+    'has the expected password after "%s" in the confirmation',
+    async (buttonName, expectedPassword) => {
+      await openFromList('Head office', 'Edit profile');
+      fillPassword(NEW_PASSWORD);
 
-    await pressButtons('Save', buttonName);
+      await pressButtons('Save', buttonName);
 
-    expect(await readStoredPassword()).toBe(expectedPassword);
-  });
+      expect(await readStoredPassword()).toBe(expectedPassword);
+    },
+  );
 
   it('returns to the empty list after its deletion', async () => {
     await openFromList('Head office', 'Delete profile', 'Delete');
@@ -181,12 +184,19 @@ describe('"Save as site profile"', () => {
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('');
   });
 
-  it('stores the password that the run set, and assigns it to the controller', async () => {
+  it('stores the password that the run set', async () => {
     await openFormAfterRun(NEW_PASSWORD);
 
     await pressButtons('Save');
 
     expect(await readStoredPassword()).toBe(NEW_PASSWORD);
+  });
+
+  it('assigns the password that the run set to the controller', async () => {
+    await openFormAfterRun(NEW_PASSWORD);
+
+    await pressButtons('Save');
+
     expect(services.profiles.findPasswordProfile(FRONT_ENTRANCE.mac)?.name).toBe('Depot');
   });
 

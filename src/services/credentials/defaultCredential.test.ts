@@ -128,13 +128,21 @@ describe('readPassword', () => {
     expect(result).toEqual({ status: 'unlocked', password: NEW_PASSWORD });
   });
 
-  it('reports and remembers a password lost to a change of biometrics', async () => {
+  it('resolves with invalidated after a change of biometrics', async () => {
     const { phone, defaultCredential } = await launchWithCredential();
     phone.invalidateBiometrics();
 
     const result = await defaultCredential.readPassword(PROMPT);
 
     expect(result).toEqual({ status: 'invalidated' });
+  });
+
+  it('marks the reference as invalidated after a change of biometrics', async () => {
+    const { phone, defaultCredential } = await launchWithCredential();
+    phone.invalidateBiometrics();
+
+    await defaultCredential.readPassword(PROMPT);
+
     expect(defaultCredential.getSnapshot().passwordReference.isInvalidated).toBe(true);
   });
 });

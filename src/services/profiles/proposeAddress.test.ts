@@ -141,7 +141,7 @@ describe('probes', () => {
     expect(await runProposal()).toMatchObject({ address: '10.20.4.60', isProbed: false });
   });
 
-  it('does not take an aborted probe for a free address', async () => {
+  it('resolves with canceled when a probe is aborted', async () => {
     const abortController = new AbortController();
     setTimeout(() => abortController.abort(), 100);
 
@@ -161,7 +161,7 @@ describe('a controller that is configured again', () => {
     expect(await runProposal({ activeNetwork })).toEqual({ status: 'kept', address: '10.20.4.75' });
   });
 
-  it('gives up an address that the history has for another controller', async () => {
+  it('does not keep an address that the history has for another controller', async () => {
     const records = [createHistoryRecord({ newAddress: '10.20.4.75' })];
 
     expect(await runProposal({ activeNetwork, records })).toMatchObject({ address: '10.20.4.60' });

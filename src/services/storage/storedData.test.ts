@@ -110,7 +110,7 @@ describe.each([
     expect(await storedData.loadStoredData()).toEqual([storeName]);
   });
 
-  it('costs no password at launch', () => {
+  it('causes no password to be deleted at launch', () => {
     expect(phone.secrets).toEqual(createVersion1Phone().secrets);
   });
 

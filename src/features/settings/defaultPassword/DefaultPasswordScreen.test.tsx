@@ -86,7 +86,7 @@ describe('saving', () => {
     },
   );
 
-  it('reports a failed save and keeps the typed password', async () => {
+  it('reports a failed save', async () => {
     const { phone } = await renderScreen();
     await pressButtons('Replace password');
     phone.failNextOperation('keystoreWrite');
@@ -95,6 +95,16 @@ describe('saving', () => {
     await pressButtons('Save');
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed password after a failed save', async () => {
+    const { phone } = await renderScreen();
+    await pressButtons('Replace password');
+    phone.failNextOperation('keystoreWrite');
+
+    typeText('Password', NEW_PASSWORD);
+    await pressButtons('Save');
+
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(NEW_PASSWORD);
   });
 
