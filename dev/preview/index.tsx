@@ -1,3 +1,4 @@
+import './idleCallbackTimeout';
 import '@expo/metro-runtime';
 import './browserShims';
 import './preview.css';
