@@ -28,6 +28,15 @@ test.describe('a history of 2,000 records', () => {
     await expect(app.getText(/^door-/)).toHaveText(['door-1']);
   });
 
+  test('closes a swiped row when a search replaces its record', async ({ app }) => {
+    await swipeRow(app, 'door-2000');
+    await app.getButton(app.t('common.delete')).waitFor();
+
+    await app.getField(app.t('history.search')).fill('door-19');
+
+    await expect(app.getButton(app.t('common.delete'))).toBeHidden();
+  });
+
   test('deletes a record with a swipe', async ({ app }) => {
     await swipeRow(app, 'door-2000');
     await app.pressButton(app.t('common.delete'));

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
 import type { HistoryRecord } from '@services/history/historyRecord';
@@ -51,12 +51,10 @@ function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNo
   const params = useLocalSearchParams<{ filter?: string }>();
   const unresolvedRecords = useAtomValue(unresolvedRecordsAtom);
   const [query, setQuery] = useState('');
-  // The field shows each keystroke before the rows for it are rendered.
-  const deferredQuery = useDeferredValue(query);
   const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
   const hasUnresolvedRecords = unresolvedRecords.length > 0;
   const isFiltered = hasUnresolvedRecords && params.filter === 'unresolved';
-  const matches = searchRecords(isFiltered ? unresolvedRecords : records, deferredQuery);
+  const matches = searchRecords(isFiltered ? unresolvedRecords : records, query);
   const count = matches.length;
 
   function showAllRecords(): void {
@@ -102,7 +100,6 @@ function RecordList({ records }: { records: readonly HistoryRecord[] }): ReactNo
           </>
         }
         data={matches}
-        keyExtractor={(record) => record.id}
         renderItem={renderRecord}
         emptyState={
           <EmptySearchResult

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryRecord } from '@services/history/historyRecord';
@@ -17,7 +17,8 @@ interface RecordRowProps {
   onDelete: (record: HistoryRecord) => void;
 }
 
-export function RecordRow({ record, onDelete }: RecordRowProps): ReactNode {
+// Each search keystroke gives the list a new renderItem, also when a row keeps its record.
+export const RecordRow = memo(function RecordRow({ record, onDelete }: RecordRowProps): ReactNode {
   const { t, formatTime } = useTranslation();
   const { hostname } = record.targetConfig.network;
   const status = t(`history.statuses.${record.status}`);
@@ -45,7 +46,7 @@ export function RecordRow({ record, onDelete }: RecordRowProps): ReactNode {
       </Text>
     </SwipeRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleLine: {

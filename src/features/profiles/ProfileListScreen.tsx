@@ -35,7 +35,6 @@ export function ProfileListScreen(): ReactNode {
         title={t('profiles.title')}
         onBack={goBack}
         data={profiles}
-        keyExtractor={(profile) => profile.id}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0} isLast={index === profiles.length - 1}>
             <ProfileRow profile={item} onDelete={setProfileToDelete} />

@@ -19,7 +19,6 @@ export function LicensesScreen(): ReactNode {
       title={t('settings.licenses.title')}
       onBack={goBack}
       data={LIBRARIES}
-      keyExtractor={({ name }) => name}
       renderItem={({ item: { name, license }, index }) => (
         <>
           {index === 0 && <SectionHeader title={t('settings.licenses.count', { count })} />}

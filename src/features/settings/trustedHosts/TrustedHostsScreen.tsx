@@ -44,7 +44,6 @@ export function TrustedHostsScreen(): ReactNode {
           )
         }
         data={matchingHosts}
-        keyExtractor={(host) => host.mac}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0} isLast={index === matchingHosts.length - 1}>
             <TrustedHostRow host={item} onForget={setHostToForget} />

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Pressable } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Row, type RowProps } from './Row';
 import { createStyles } from '../../theme/createStyles';
@@ -23,6 +23,16 @@ export function SwipeRow({
 }: SwipeRowProps): ReactNode {
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const itemName = rowProps['aria-label'] ?? rowProps.title;
+  const closeRevealedRow = useEffectEvent(() => {
+    if (isRevealed) {
+      swipeableRef.current?.close();
+    }
+  });
+
+  // A list reuses this row for another item, which must not inherit a revealed delete button.
+  useEffect(() => closeRevealedRow(), [itemName]);
 
   function handlePress(): void {
     if (!isRevealed) {
@@ -32,6 +42,7 @@ export function SwipeRow({
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={styles.foreground}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}

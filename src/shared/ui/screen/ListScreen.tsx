@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import {
   FlatList,
   type ListRenderItem,
@@ -14,14 +14,13 @@ import { ScreenFrame, type ScreenProps } from './ScreenFrame';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
-/** A search keystroke can render every mounted row, so only one screen is mounted on each side. */
-const MOUNTED_SCREEN_COUNT = 3;
+/** Screens of mounted rows. A fling needs rows ahead of it, but a keystroke can render them all. */
+const WINDOW_SIZE = { scrolling: 7, searching: 2 };
 
 interface ListScreenProps<Item> extends ScreenProps {
   data: readonly Item[];
   /** Wrap each row in a `ListCell`. A mounted row receives another item when `data` changes. */
   renderItem: ListRenderItem<Item>;
-  keyExtractor?: (item: Item, index: number) => string;
   /** Content above the rows, spaced like the children of a `Screen`. */
   header?: ReactNode;
   emptyState?: ReactElement | null;
@@ -56,7 +55,6 @@ const MemoizedItem = memo(ListItem) as typeof ListItem;
 export function ListScreen<Item>({
   data,
   renderItem,
-  keyExtractor = getIndexKey,
   header,
   emptyState,
   listFooter,
@@ -65,6 +63,7 @@ export function ListScreen<Item>({
   ...screenProps
 }: ListScreenProps<Item>): ReactNode {
   const { colors } = useTheme();
+  const [isSearching, setIsSearching] = useState(false);
   const refreshControl = onRefresh && (
     <RefreshControl
       refreshing={isRefreshing}
@@ -83,14 +82,19 @@ export function ListScreen<Item>({
           {...scrollProps}
           data={data}
           renderItem={(itemInfo) => <MemoizedItem {...itemInfo} renderItem={renderItem} />}
-          keyExtractor={keyExtractor}
-          initialNumToRender={14}
-          windowSize={MOUNTED_SCREEN_COUNT}
+          keyExtractor={getIndexKey}
+          initialNumToRender={8}
+          windowSize={isSearching ? WINDOW_SIZE.searching : WINDOW_SIZE.scrolling}
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           renderScrollComponent={renderScrollView}
           ListHeaderComponent={
-            <View style={Boolean(largeTitle || header) && styles.header}>
+            <View
+              // These bubble from the header's search field, which a drag blurs.
+              onFocus={() => setIsSearching(true)}
+              onBlur={() => setIsSearching(false)}
+              style={Boolean(largeTitle || header) && styles.header}
+            >
               {largeTitle}
               {header}
             </View>
