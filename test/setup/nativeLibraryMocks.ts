@@ -28,6 +28,8 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  default: jest.requireActual('./bottomSheetMock').BottomSheetMock,
+  BottomSheetFooter: jest.requireActual('react-native').View,
 }));
 
 // The iOS control is one native view. The Android implementation has a button for each segment.

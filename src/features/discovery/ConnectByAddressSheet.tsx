@@ -1,6 +1,6 @@
 import { atom, useAtom, useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { type KeyboardTypeOptions, Platform, StyleSheet, View } from 'react-native';
+import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import {
   type ConnectAddressInputs,
@@ -12,7 +12,6 @@ import { DEFAULT_SSH_PORT } from '@controller/network/endpoint';
 import { LoginFailureBanner } from '@features/login/LoginFailureBanner';
 import { useOpenLogin } from '@features/login/useOpenLogin';
 import { useTranslation } from '@shared/i18n/useTranslation';
-import { SPACING } from '@shared/theme/tokens';
 import { Button } from '@shared/ui/Button';
 import { TextField, type TextFieldProps } from '@shared/ui/field/TextField';
 import { useFieldChain } from '@shared/ui/field/useFieldChain';
@@ -32,36 +31,17 @@ const HOST_KEYBOARD_TYPE = Platform.select<KeyboardTypeOptions>({
 
 /** Outlives the sheet, so that an accidental swipe loses no typed address. */
 const inputsAtom = atom<ConnectAddressInputs>({ host: '', port: String(DEFAULT_SSH_PORT) });
+const parsedAddressAtom = atom((get) => parseConnectAddress(get(inputsAtom), get(wiredLinkAtom)));
 
-interface ConnectByAddressSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-}
-
-export function ConnectByAddressSheet({ isOpen, onClose }: ConnectByAddressSheetProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <Sheet isOpen={isOpen} title={t('discovery.connect.title')} onDismiss={onClose}>
-      <AddressForm onClose={onClose} />
-    </Sheet>
-  );
-}
-
-function AddressForm({ onClose }: { onClose: () => void }): ReactNode {
+/** It is open while it is mounted. */
+export function ConnectByAddressSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const openLogin = useOpenLogin();
-  const link = useAtomValue(wiredLinkAtom);
-  const [inputs, setInputs] = useAtom(inputsAtom);
-  const [focusedField, setFocusedField] = useState<FieldName | null>('host');
+  const { endpoint } = useAtomValue(parsedAddressAtom);
   const { probe, startProbe, resetProbe } = useAddressProbe((target) => {
     onClose();
     openLogin(target);
   });
-  const { endpoint, hostError, portError } = parseConnectAddress(inputs, link);
-  const isHostUnfinished =
-    inputs.host === '' || (focusedField === 'host' && isConnectHostUnfinished(inputs.host));
-  const isPortUnfinished = focusedField === 'port' && inputs.port === '';
 
   function submitAddress(): void {
     if (endpoint) {
@@ -69,7 +49,46 @@ function AddressForm({ onClose }: { onClose: () => void }): ReactNode {
     }
   }
 
-  const fieldChain = useFieldChain<FieldName>(['host', 'port'], submitAddress);
+  return (
+    <Sheet
+      isOpen
+      title={t('discovery.connect.title')}
+      onDismiss={onClose}
+      submitButton={
+        <Button
+          label={t('discovery.connect.submit')}
+          isDisabled={endpoint === null}
+          onPress={submitAddress}
+        />
+      }
+    >
+      <AddressFields onEdit={resetProbe} onSubmit={submitAddress} />
+      {probe.status === 'failed' && (
+        <LoginFailureBanner failure={probe.failure} endpoint={probe.endpoint} />
+      )}
+      <SpinnerOverlay
+        isVisible={probe.status === 'probing'}
+        label={t('discovery.connect.probing')}
+        onCancel={resetProbe}
+      />
+    </Sheet>
+  );
+}
+
+interface AddressFieldsProps {
+  onEdit: () => void;
+  onSubmit: () => void;
+}
+
+function AddressFields({ onEdit, onSubmit }: AddressFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const [inputs, setInputs] = useAtom(inputsAtom);
+  const { hostError, portError } = useAtomValue(parsedAddressAtom);
+  const [focusedField, setFocusedField] = useState<FieldName | null>('host');
+  const fieldChain = useFieldChain<FieldName>(['host', 'port'], onSubmit);
+  const isHostUnfinished =
+    inputs.host === '' || (focusedField === 'host' && isConnectHostUnfinished(inputs.host));
+  const isPortUnfinished = focusedField === 'port' && inputs.port === '';
 
   function getFieldProps(name: FieldName): TextFieldProps {
     return {
@@ -79,7 +98,7 @@ function AddressForm({ onClose }: { onClose: () => void }): ReactNode {
       value: inputs[name],
       onChangeText: (text) => {
         setInputs((current) => ({ ...current, [name]: text }));
-        resetProbe();
+        onEdit();
       },
       onFocus: () => setFocusedField(name),
       onBlur: () => {
@@ -107,26 +126,6 @@ function AddressForm({ onClose }: { onClose: () => void }): ReactNode {
         keyboardType="number-pad"
         error={portError && !isPortUnfinished ? t('discovery.connect.invalidPort') : undefined}
       />
-      {probe.status === 'failed' && (
-        <LoginFailureBanner failure={probe.failure} endpoint={probe.endpoint} />
-      )}
-      <View style={styles.buttons}>
-        <Button
-          label={t('discovery.connect.submit')}
-          isDisabled={endpoint === null}
-          onPress={submitAddress}
-        />
-        <Button variant="text" label={t('common.close')} onPress={onClose} />
-      </View>
-      <SpinnerOverlay
-        isVisible={probe.status === 'probing'}
-        label={t('discovery.connect.probing')}
-        onCancel={resetProbe}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.sm },
-});

@@ -123,7 +123,7 @@ export function DiscoveryScreen(): ReactNode {
           )
         }
       />
-      <ConnectByAddressSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      {isSheetOpen && <ConnectByAddressSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -138,7 +138,7 @@ describe('with a profile', () => {
 
   it('keeps the door name when the sheet is closed', async () => {
     await openSheet();
-    await pressButtons('Cancel');
+    await pressButtons('Close');
     await advanceTime(1000);
 
     await pressButtons('Use profile');
@@ -155,10 +155,10 @@ describe('with a profile', () => {
     expect(getTargetConfig().network.ip).toBe('10.20.4.60');
   });
 
-  it('neither prompts nor edits when the search ends after Cancel', async () => {
+  it('neither prompts nor edits when the search ends after Close', async () => {
     await openSheetDuringProbe();
 
-    await pressButtons('Continue to review', 'Cancel');
+    await pressButtons('Continue to review', 'Close');
     await advanceTime(PROBE_DELAY_MS);
 
     expect(phone.promptCount).toBe(0);

@@ -70,32 +70,27 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
       isOpen
       title={t('profiles.door.title', { name: profile.name })}
       onDismiss={onClose}
-      footer={
-        <>
-          {status === 'invalidated' ? (
-            <Button
-              label={t('settings.defaultPassword.invalidated.action')}
-              onPress={() => editProfile('security.newPassword')}
-            />
-          ) : (
-            <Button
-              label={t('profiles.door.submit')}
-              isLoading={isSubmitting}
-              onPress={submitWithPassword}
-            />
-          )}
-          {hasOtherProfiles && (
-            <Button
-              variant="secondary"
-              label={t('profiles.door.chooseProfile')}
-              isDisabled={isSubmitting}
-              onPress={() => setIsChoosingProfile(true)}
-            />
-          )}
-          <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-        </>
+      submitButton={
+        status === 'invalidated' ? (
+          <Button
+            label={t('settings.defaultPassword.invalidated.action')}
+            onPress={() => editProfile('security.newPassword')}
+          />
+        ) : (
+          <Button
+            label={t('profiles.door.submit')}
+            isLoading={isSubmitting}
+            onPress={submitWithPassword}
+          />
+        )
       }
     >
+      {status !== 'editing' && status !== 'submitting' && status !== 'invalid' && (
+        <DoorFailureBanner
+          failure={status}
+          onSkipPassword={() => submitDoor({ isPasswordSkipped: true })}
+        />
+      )}
       <DoorNameField {...fieldProps} />
       <DoorAddressField
         {...fieldProps}
@@ -103,10 +98,13 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
         onEditRange={() => editProfile('profile.lastAddress')}
       />
       {isClockSuspect(clock) && <ClockCheckbox offsetMs={clock.offsetMs} />}
-      {status !== 'editing' && status !== 'submitting' && status !== 'invalid' && (
-        <DoorFailureBanner
-          failure={status}
-          onSkipPassword={() => submitDoor({ isPasswordSkipped: true })}
+      {hasOtherProfiles && (
+        <Button
+          variant="text"
+          icon="swap-horizontal"
+          label={t('profiles.door.chooseProfile')}
+          isDisabled={isSubmitting}
+          onPress={() => setIsChoosingProfile(true)}
         />
       )}
     </Sheet>

@@ -1,9 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { mockBackButton } from '@test/screens/mockBackButton';
 
 import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
+import { Button } from '../Button';
 import { Text } from '../Text';
 
 jest.useFakeTimers();
@@ -27,6 +28,18 @@ it('reports the back button as a dismissal', () => {
   const { pressBackButton, onDismiss } = renderSheets();
 
   pressBackButton();
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+it('reports the close button of a form as a dismissal', () => {
+  const onDismiss = jest.fn();
+  const submitButton = <Button label="Connect" onPress={jest.fn()} />;
+  render(<Sheet isOpen title="Form" submitButton={submitButton} onDismiss={onDismiss} />, {
+    wrapper: SheetProvider,
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });

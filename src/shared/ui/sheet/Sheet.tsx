@@ -2,12 +2,14 @@ import { type ReactNode, use, useId, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetHostContext } from './sheetContext';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING, type Tone } from '../../theme/tokens';
 import type { IconName } from '../Icon';
+import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 
-interface SheetContentProps {
+export interface SheetProps {
   title: string;
   message?: string;
   icon?: IconName;
@@ -18,13 +20,12 @@ interface SheetContentProps {
    * component inside the sheet: a value that arrives late moves the cursor.
    */
   children?: ReactNode;
-  /** The buttons, with the main one first. */
+  /** The buttons of a decision, with the main one first. They follow the text that they confirm. */
   footer?: ReactNode;
-}
-
-export interface SheetProps extends SheetContentProps {
+  /** The main button of a form. It stays above the keyboard, and the title gets a close button. */
+  submitButton?: ReactNode;
   isOpen: boolean;
-  /** Called only when the user swipes down, taps outside or goes back. It must clear `isOpen`. */
+  /** Called only when the user closes the sheet. It must clear `isOpen`. */
   onDismiss: () => void;
 }
 
@@ -55,6 +56,7 @@ function OpenSheet(props: SheetProps): null {
       id,
       title: props.title,
       content: <SheetContent {...props} />,
+      pinnedFooter: props.submitButton,
       // The library reports every close, also one that the owner asked for.
       onDismiss: () => {
         if (isOpenRef.current) {
@@ -74,14 +76,30 @@ function SheetContent({
   tone,
   children,
   footer,
-}: SheetContentProps): ReactNode {
+  submitButton,
+  onDismiss,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.group}>
-        <Text role="heading" variant="title" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            role="heading"
+            variant="title"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {submitButton !== undefined && (
+            <View style={styles.closeButton}>
+              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+            </View>
+          )}
+        </View>
         {message !== undefined && <Text color="supportingText">{message}</Text>}
       </View>
       {children}
@@ -92,4 +110,8 @@ function SheetContent({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1 },
+  // The touch target extends into the sheet's padding.
+  closeButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.md },
 });

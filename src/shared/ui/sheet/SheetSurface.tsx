@@ -3,11 +3,13 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_PINNED_FOOTER_HEIGHT, PinnedFooter, PinnedFooterContext } from './PinnedFooter';
 import { IsInSheetContext, type SheetRequest } from './sheetContext';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -29,6 +31,7 @@ interface SheetSurfaceProps extends SheetRequest {
 export function SheetSurface({
   title,
   content,
+  pinnedFooter,
   isOpen,
   isTopmost,
   onDismiss,
@@ -39,6 +42,8 @@ export function SheetSurface({
   const { layoutMs } = useMotion();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: layoutMs });
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(MIN_PINNED_FOOTER_HEIGHT);
+  const hasPinnedFooter = pinnedFooter !== undefined;
   // The library moves this from -1, closed, to 0, open.
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -68,34 +73,68 @@ export function SheetSurface({
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={styles.container} />
       </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={animationConfigs}
-        topInset={insets.top + SPACING.xxl}
-        enablePanDownToClose
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onDismiss}
+      <PinnedFooterContext
+        value={{
+          children: pinnedFooter,
+          onLayout: (event) => setFooterHeight(event.nativeEvent.layout.height),
+        }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-            <IsInSheetContext value>{content}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={animationConfigs}
+          topInset={insets.top + SPACING.xxl}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          backgroundComponent={hasPinnedFooter ? SolidBackground : GlassBackground}
+          footerComponent={hasPinnedFooter ? PinnedFooter : undefined}
+          handleComponent={SheetHandle}
+          onClose={onDismiss}
+        >
+          <SheetScrollView footerHeight={hasPinnedFooter ? footerHeight : 0}>
+            {content}
+          </SheetScrollView>
+        </BottomSheet>
+      </PinnedFooterContext>
       {/* Blocks a second tap on a button while the sheet closes. */}
       {!isOpen && <View collapsable={false} style={styles.container} />}
     </View>
   );
 }
 
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+interface SheetScrollViewProps {
+  footerHeight: number;
+  children: ReactNode;
+}
+
+function SheetScrollView({ footerHeight, children }: SheetScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // The system scrolls a focused field into the viewport, so the viewport must end above the footer.
+  const marginBottom = isKeyboardVisible ? footerHeight : 0;
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom }}>
+      <View style={[styles.content, { paddingBottom: footerHeight + insets.bottom + SPACING.lg }]}>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+/** Matches the pinned footer, which is opaque because content scrolls under it. */
+function SolidBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+
+  return <View style={[style, styles.background, styles.solidBackground]} />;
+}
+
+function GlassBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
 

@@ -4,6 +4,7 @@ export interface SheetRequest {
   id: string;
   title: string;
   content: ReactNode;
+  pinnedFooter: ReactNode;
   onDismiss: () => void;
 }
 
