@@ -1,10 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { router } from 'expo-router';
 
 import type { ProfileField } from '@services/profiles/profileInputs';
-import type { SiteProfile } from '@services/profiles/siteProfile';
-import { profilesAtom } from '@state/snapshots';
 
 export function openProfile(id: string): void {
   router.navigate({ pathname: '/profiles/[id]', params: { id } });
@@ -12,15 +8,4 @@ export function openProfile(id: string): void {
 
 export function openProfileForm(id: string, focusedField?: ProfileField): void {
   router.navigate({ pathname: '/profiles/[id]/edit', params: { id, focus: focusedField } });
-}
-
-/** The profile that the route names. A deleted one stays while its screen slides away. */
-export function useRouteProfile(): SiteProfile | undefined {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const profile = useAtomValue(profilesAtom).find((candidate) => candidate.id === id);
-  const [lastProfile, setLastProfile] = useState(profile);
-  if (profile && profile !== lastProfile) {
-    setLastProfile(profile);
-  }
-  return lastProfile;
 }

@@ -1,9 +1,6 @@
-import type { DiscoveredController } from '@controller/discovery/types';
 import { MAX_HOSTNAME_LENGTH, parseHostname } from '@controller/network/hostInput';
 import { acceptInput, rejectInput, type ParseResult } from '@controller/parseResult';
 
-import { listCurrentRecords } from '../history/historyQueries';
-import type { HistoryRecord } from '../history/historyRecord';
 import { createSlug } from '../slug';
 
 /** Leaves room for the hyphen and a door name of one character. */
@@ -35,24 +32,4 @@ export function createDoorHostname(hostnamePrefix: string, doorName: string): Pa
     return parseHostname(slug);
   }
   return parseHostname(`${hostnamePrefix}-${removeTypedPrefix(slug, hostnamePrefix)}`);
-}
-
-interface KnownControllers {
-  controllers: readonly DiscoveredController[];
-  records: readonly HistoryRecord[];
-}
-
-/** The MAC of another controller that has `hostname` or may have it, or null. */
-export function findDuplicateHostnameMac(
-  hostname: string,
-  ownMac: string,
-  { controllers, records }: KnownControllers,
-): string | null {
-  const recordedControllers = listCurrentRecords(records)
-    .filter((record) => record.status !== 'failed')
-    .map(({ mac, targetConfig }) => ({ mac, name: targetConfig.network.hostname }));
-  const duplicate = [...controllers, ...recordedControllers].find(
-    ({ mac, name }) => mac !== ownMac && name.toLowerCase() === hostname.toLowerCase(),
-  );
-  return duplicate?.mac ?? null;
 }

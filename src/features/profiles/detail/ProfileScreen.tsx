@@ -6,11 +6,12 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { Button } from '@shared/ui/Button';
 import { Screen } from '@shared/ui/screen/Screen';
 
+import { useRouteProfile } from '../useRouteProfile';
 import { HistorySection } from './HistorySection';
 import { PasswordSection } from './PasswordSection';
 import { SettingSections } from './SettingSections';
 import { DeleteProfileSheet } from '../DeleteProfileSheet';
-import { openProfileForm, useRouteProfile } from '../profileRoutes';
+import { openProfileForm } from '../profileRoutes';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { formatMac } from '@controller/network/mac';
 import { getIssueMessage } from '@features/editors/fieldText';
-import { createDoorHostname, findDuplicateHostnameMac } from '@services/profiles/doorHostname';
+import { createDoorHostname } from '@services/profiles/doorHostname';
+import { findDuplicateHostnameMac } from '@services/profiles/findDuplicateHostnameMac';
 import type { AddressRequest } from '@services/profiles/proposeAddress';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { TextField } from '@shared/ui/field/TextField';

@@ -14,9 +14,10 @@ import { DoorAddressField } from './DoorAddressField';
 import type { DoorRequest } from './doorAtoms';
 import { DoorFailureBanner } from './DoorFailureBanner';
 import { DoorNameField } from './DoorNameField';
+import { needsClockSync } from './needsClockSync';
 import { ProfileChoices } from './ProfileChoices';
 import { useAddressProposal } from './useAddressProposal';
-import { isClockSuspect, useDoorSubmission } from './useDoorSubmission';
+import { useDoorSubmission } from './useDoorSubmission';
 import { openProfileForm } from '../profileRoutes';
 
 interface DoorSheetProps {
@@ -97,7 +98,7 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
         proposal={proposal}
         onEditRange={() => editProfile('profile.lastAddress')}
       />
-      {isClockSuspect(clock) && <ClockCheckbox offsetMs={clock.offsetMs} />}
+      {needsClockSync(clock) && <ClockCheckbox offsetMs={clock.offsetMs} />}
       {hasOtherProfiles && (
         <Button
           variant="text"

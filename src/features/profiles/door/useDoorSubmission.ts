@@ -1,7 +1,6 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 
-import { hasExcessiveDrift } from '@controller/session/clock';
 import type { ControllerClock } from '@features/overview/useControllerClock';
 import type { ReadPasswordResult } from '@services/credentials/passwordVault';
 import { createProfileDraft } from '@services/profiles/createProfileDraft';
@@ -35,11 +34,6 @@ export interface DoorSubmission {
   status: 'editing' | 'submitting' | 'invalid' | DoorFailure;
   submitDoor: (options: { isPasswordSkipped: boolean }) => void;
   clearFailure: () => void;
-}
-
-/** True unless the clock is known to be right. */
-export function isClockSuspect({ status, offsetMs }: ControllerClock): boolean {
-  return status !== 'idle' || offsetMs === null || hasExcessiveDrift(offsetMs);
 }
 
 /** Waits for the address, unlocks the password, sets the clock, and merges the profile's draft. */
@@ -85,7 +79,7 @@ export function useDoorSubmission({
       return unlock.status;
     }
     const { isClockChecked } = store.get(doorInputsAtom);
-    const mustSetClock = !signal.aborted && isClockChecked && isClockSuspect(clock);
+    const mustSetClock = !signal.aborted && isClockChecked && needsClockSync(clock);
     if (mustSetClock && !(await clock.setToPhoneTime())) {
       return 'clockNotSet';
     }

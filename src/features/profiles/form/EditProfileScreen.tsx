@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { createInputsFromProfile } from '@services/profiles/profileInputs';
 
+import { useRouteProfile } from '../useRouteProfile';
 import { ProfileForm } from './ProfileForm';
-import { useRouteProfile } from '../profileRoutes';
 
 export function EditProfileScreen(): ReactNode {
   const profile = useRouteProfile();

@@ -25,8 +25,6 @@ const STATIC_ADDRESS_FIELDS: readonly ProfileField[] = [
   'network.dns',
 ];
 
-const EMPTY_PASSWORD_INPUTS = toPasswordInputs('');
-
 /** Also satisfies the editors' `FieldGroupProps`. */
 export interface ProfileGroupProps {
   values: ProfileInputs;
@@ -68,14 +66,14 @@ export function useProfileForm(
     .filter(({ id }) => id !== profileId)
     .map(({ name }) => name);
   // In state, so that a new profile does not collide with its own name once it is saved.
-  const [takenNames] = useState(otherNames);
+  const [initialOtherNames] = useState(otherNames);
   const [inputs, setInputs] = useState(initialInputs);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const values = hasScreenLock ? inputs : { ...inputs, ...EMPTY_PASSWORD_INPUTS };
+  const values = hasScreenLock ? inputs : { ...inputs, ...toPasswordInputs('') };
   const inputNames = listInputNames(values, listTextFields(values, hasScreenLock));
   const chain = useFieldChain(inputNames);
   useRouteFocus(chain);
-  const result = parseProfileInputs(values, takenNames);
+  const result = parseProfileInputs(values, initialOtherNames);
   const { configErrors = [], profileErrors = [] } = result.error ?? {};
   const invalidInputNames = new Set([
     ...configErrors.map(({ field, index }) => getInputName(field, index)),
