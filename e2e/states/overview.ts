@@ -129,7 +129,7 @@ export const states: ScreenState[] = [
         site.plugIntoSite();
       });
       await app.pressButton(app.t('overview.lost.reconnect'));
-      await app.getButton(app.t('overview.logInAgain')).waitFor();
+      await app.getButton(app.t('common.logInAgain')).waitFor();
     },
   },
   {

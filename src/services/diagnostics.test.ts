@@ -32,7 +32,7 @@ it.each([null, '', 'http://diagnostics.invalid/events'])(
   async (endpoint) => {
     const { diagnostics } = await launchServices({ diagnosticsEndpoint: endpoint });
 
-    diagnostics.reportEvent('appError');
+    diagnostics.reportEvent('connectionLost');
 
     expect(postSpy).not.toHaveBeenCalled();
   },
@@ -42,7 +42,7 @@ it('sends nothing while the toggle is off', async () => {
   const { diagnostics, preferences } = await launchServices({ diagnosticsEndpoint });
   await preferences.updatePreferences({ isDiagnosticsEnabled: false });
 
-  diagnostics.reportEvent('appError');
+  diagnostics.reportEvent('connectionLost');
 
   expect(postSpy).not.toHaveBeenCalled();
 });
@@ -50,7 +50,7 @@ it('sends nothing while the toggle is off', async () => {
 it('sends nothing before the preferences are loaded', () => {
   const { diagnostics } = createServices(createTestAdapters({ diagnosticsEndpoint }));
 
-  diagnostics.reportEvent('appError');
+  diagnostics.reportEvent('connectionLost');
 
   expect(postSpy).not.toHaveBeenCalled();
 });
@@ -72,7 +72,7 @@ it('does not retry a failed request', async () => {
   const { diagnostics } = await launchServices({ diagnosticsEndpoint });
   postSpy.mockRejectedValue(new Error('Network Error'));
 
-  diagnostics.reportEvent('appError');
+  diagnostics.reportEvent('connectionLost');
   await jest.runAllTimersAsync();
 
   expect(postSpy).toHaveBeenCalledTimes(1);

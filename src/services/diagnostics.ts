@@ -8,7 +8,6 @@ import type { BuildInfo } from './adapters';
 const REQUEST_TIMEOUT_MS = 5_000;
 
 export type DiagnosticsEventName =
-  | 'appError'
   | 'loginFailed'
   | 'hostKeyChanged'
   | 'connectionLost'

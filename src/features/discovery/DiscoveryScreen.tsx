@@ -88,7 +88,7 @@ export function DiscoveryScreen(): ReactNode {
             <ToolbarButton icon="add" label={t('discovery.connect.title')} onPress={openSheet} />
             <ToolbarButton
               icon="settings-outline"
-              label={t('discovery.settings')}
+              label={t('settings.title')}
               onPress={() => router.navigate('/settings')}
             />
           </>

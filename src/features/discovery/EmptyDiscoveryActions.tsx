@@ -50,7 +50,7 @@ export function EmptyDiscoveryActions({
     case 'permissionDenied':
       return (
         <>
-          <Button label={t('discovery.openAppSettings')} onPress={openAppSettings} />
+          <Button label={t('common.openPhoneSettings')} onPress={openAppSettings} />
           <Button variant="text" {...rescanProps} />
         </>
       );

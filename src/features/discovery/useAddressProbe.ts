@@ -1,9 +1,10 @@
 import { useAtomValue } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { LoginFailure } from '@controller/session/types';
 import type { Endpoint } from '@controller/transports';
 import { playHaptic } from '@shared/theme/haptics';
+import { useAbortableTask } from '@shared/useAbortableTask';
 import { controllerLoginAtom, type LoginTarget } from '@state/login';
 
 type ProbeState =
@@ -22,19 +23,15 @@ interface AddressProbe {
 export function useAddressProbe(onFound: (target: LoginTarget) => void): AddressProbe {
   const controllerLogin = useAtomValue(controllerLoginAtom);
   const [probe, setProbe] = useState<ProbeState>({ status: 'idle' });
-  const abortControllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const { startTask, abortTask } = useAbortableTask();
 
   function resetProbe(): void {
-    abortControllerRef.current?.abort();
+    abortTask();
     setProbe({ status: 'idle' });
   }
 
   async function startProbe(endpoint: Endpoint): Promise<void> {
-    abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
+    const signal = startTask();
     setProbe({ status: 'probing' });
     const banner = await controllerLogin.checkBanner(endpoint, null, signal);
     if (signal.aborted) {

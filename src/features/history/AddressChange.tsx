@@ -8,7 +8,7 @@ import { Text } from '@shared/ui/Text';
 export function AddressChange({ record }: { record: HistoryRecord }): ReactNode {
   const { t } = useTranslation();
   const { oldAddress } = record;
-  const newAddress = record.newAddress ?? t('history.dhcp');
+  const newAddress = record.newAddress ?? t('editors.modes.dhcp');
   const isChanged = oldAddress !== newAddress;
 
   return (

@@ -19,7 +19,7 @@ export function AddressRows({ record }: { record: HistoryRecord }): ReactNode {
         isMono
         isCopyable={record.newAddress !== null}
         title={t('history.columns.newAddress')}
-        value={record.newAddress ?? t('history.dhcp')}
+        value={record.newAddress ?? t('editors.modes.dhcp')}
       />
     </>
   );

@@ -28,7 +28,7 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: RecordRow
   return (
     <SwipeRow
       aria-label={hostname}
-      aria-valuetext={[status, record.newAddress ?? t('history.dhcp'), caption].join(', ')}
+      aria-valuetext={[status, record.newAddress ?? t('editors.modes.dhcp'), caption].join(', ')}
       hasChevron
       deleteLabel={t('common.delete')}
       onDelete={() => onDelete(record)}

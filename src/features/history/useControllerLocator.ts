@@ -1,11 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useOpenLogin } from '@features/login/useOpenLogin';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { locateController } from '@services/history/locateController';
 import { playHaptic } from '@shared/theme/haptics';
+import { useAbortableTask } from '@shared/useAbortableTask';
 import { servicesAtom } from '@state/services';
 
 export interface ControllerLocator {
@@ -19,19 +20,18 @@ export function useControllerLocator(record: HistoryRecord): ControllerLocator {
   const { discovery } = useAtomValue(servicesAtom);
   const openLogin = useOpenLogin();
   const [status, setStatus] = useState<ControllerLocator['status']>('idle');
-  const abortControllerRef = useRef<AbortController | null>(null);
+  const { startTask, abortTask } = useAbortableTask();
 
   const cancelSearch = useCallback(() => {
-    abortControllerRef.current?.abort();
+    abortTask();
     setStatus('idle');
-  }, []);
+  }, [abortTask]);
   useFocusEffect(useCallback(() => cancelSearch, [cancelSearch]));
 
   async function runSearch(): Promise<void> {
-    abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
+    const signal = startTask();
     setStatus('searching');
-    const result = await locateController(discovery, record, abortControllerRef.current.signal);
+    const result = await locateController(discovery, record, signal);
     if (result.status === 'found') {
       const { name, endpoint } = result;
       setStatus('idle');

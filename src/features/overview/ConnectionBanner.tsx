@@ -31,7 +31,7 @@ export function ConnectionBanner(): ReactNode {
     return null;
   }
   const loginAction = {
-    label: t('overview.logInAgain'),
+    label: t('common.logInAgain'),
     onPress() {
       setLoginTarget({ mac: session.identity.mac, name, endpoint: session.endpoint });
       router.replace('/login');

@@ -35,12 +35,7 @@ export function ControllerDetails({
       <NetworkRows network={network} />
       <ServerRow server={server} />
       {clockOffsetMs !== null && <ClockRows offsetMs={clockOffsetMs} />}
-      <ValueRow
-        title={t('overview.details.mac')}
-        value={formatMac(identity.mac)}
-        isMono
-        isCopyable
-      />
+      <ValueRow title={t('common.macAddress')} value={formatMac(identity.mac)} isMono isCopyable />
     </ListSection>
   );
 }

@@ -70,10 +70,7 @@ export function CheckActions({
       return (
         <>
           {isSessionExpired ? (
-            <Button
-              label={t('history.check.logInAgain')}
-              onPress={() => router.replace('/login')}
-            />
+            <Button label={t('common.logInAgain')} onPress={() => router.replace('/login')} />
           ) : (
             <Button label={t('common.retry')} onPress={retryCheck} />
           )}

@@ -28,9 +28,7 @@ function SystemSettingsButton(): ReactNode {
   const { t } = useTranslation();
   const openAppSettings = useOpenSystemSettings();
 
-  return (
-    <Button label={t('settings.defaultPassword.noScreenLock.action')} onPress={openAppSettings} />
-  );
+  return <Button label={t('common.openPhoneSettings')} onPress={openAppSettings} />;
 }
 
 export function DefaultPasswordScreen(): ReactNode {

@@ -54,7 +54,7 @@ export function TrustedHostScreen(): ReactNode {
         />
       </ListSection>
       <ListSection>
-        <ValueRow isMono isCopyable title={t('settings.trusted.mac')} value={formatMac(host.mac)} />
+        <ValueRow isMono isCopyable title={t('common.macAddress')} value={formatMac(host.mac)} />
         <ValueRow isMono isCopyable title={t('settings.trusted.lastAddress')} value={host.lastIp} />
         {host.lastUsername !== null && (
           <ValueRow isMono title={t('settings.trusted.lastUsername')} value={host.lastUsername} />

@@ -36,11 +36,7 @@ export function TrustedHostsScreen(): ReactNode {
         onBack={goBack}
         header={
           hosts.length > 0 && (
-            <SearchField
-              label={t('settings.trusted.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <SearchField label={t('discovery.search')} value={query} onChangeText={setQuery} />
           )
         }
         data={matchingHosts}

@@ -1,11 +1,9 @@
 export const discovery = {
   title: 'Controllers',
-  settings: 'Settings',
   search: 'Search by name or MAC',
   rescan: 'Scan again',
   showGuide: 'Show setup guide',
   openTetheringSettings: 'Open tethering settings',
-  openAppSettings: 'Open phone settings',
   controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Other models',
   link: {

@@ -13,7 +13,6 @@ export const history = {
     showAll: 'Show all records',
   },
   statuses: { verified: 'Verified', notVerified: 'Not verified', failed: 'Failed' },
-  dhcp: 'DHCP',
   addressChange: 'from %{oldAddress} to %{newAddress}',
   columns: {
     time: 'Time',
@@ -112,7 +111,6 @@ export const history = {
         'The history still lists %{name} as not verified. Free up storage on your phone and retry.',
     },
     passwordPrompt: 'Unlock the profile password to confirm that it is active',
-    logInAgain: 'Log in again',
     openOverview: 'Open overview',
     backToControllers: 'Back to controllers',
   },

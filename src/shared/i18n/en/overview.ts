@@ -6,7 +6,6 @@ export const overview = {
     expired: 'Logged out',
   },
   disconnect: 'Disconnect',
-  logInAgain: 'Log in again',
   editsKept: 'Changes you have not applied are kept for 30 minutes.',
   readFailed: {
     title: 'Could not read the settings',
@@ -24,7 +23,6 @@ export const overview = {
   },
   details: {
     title: 'Details',
-    mac: 'MAC address',
     controllerTime: 'Controller time',
     phoneTime: 'Phone time',
     drift: 'Clock drift',

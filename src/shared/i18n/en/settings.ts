@@ -28,7 +28,6 @@ export const settings = {
       title: 'Set a screen lock first',
       message:
         'Latchwire stores and unlocks a password only on a phone with a passcode, fingerprint or face unlock.',
-      action: 'Open phone settings',
     },
     invalidated: {
       title: 'The password must be entered again',
@@ -61,14 +60,12 @@ export const settings = {
   },
   trusted: {
     title: 'Trusted controllers',
-    search: 'Search by name or MAC',
     footer: 'Latchwire warns you if one of these controllers presents another fingerprint.',
     empty: {
       title: 'No trusted controllers',
       message: 'A controller appears here once you trust its fingerprint at your first login.',
     },
     detailTitle: 'Trusted controller',
-    mac: 'MAC address',
     firstTrusted: 'Trusted on',
     lastUsed: 'Last used',
     lastAddress: 'Last address',

@@ -3,12 +3,10 @@ import type { Translation } from '../types';
 
 export const discovery: Translation<typeof english> = {
   title: 'Controllers',
-  settings: 'Instellingen',
   search: 'Zoek op naam of MAC',
   rescan: 'Opnieuw scannen',
   showGuide: 'Installatiehulp tonen',
   openTetheringSettings: 'Tethering instellen',
-  openAppSettings: 'Naar telefooninstellingen',
   controllerCount: { one: '1 controller', other: '%{formattedCount} controllers' },
   otherModels: 'Andere modellen',
   link: {

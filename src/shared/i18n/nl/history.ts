@@ -17,7 +17,6 @@ export const history: Translation<typeof english> = {
     showAll: 'Alle registraties tonen',
   },
   statuses: { verified: 'Geverifieerd', notVerified: 'Niet geverifieerd', failed: 'Mislukt' },
-  dhcp: 'DHCP',
   addressChange: 'van %{oldAddress} naar %{newAddress}',
   columns: {
     time: 'Tijdstip',
@@ -128,7 +127,6 @@ export const history: Translation<typeof english> = {
         'In de geschiedenis staat %{name} nog als niet geverifieerd. Maak opslagruimte vrij en probeer het opnieuw.',
     },
     passwordPrompt: 'Ontgrendel het profielwachtwoord om te bevestigen dat het actief is',
-    logInAgain: 'Opnieuw inloggen',
     openOverview: 'Overzicht openen',
     backToControllers: 'Terug naar controllers',
   },

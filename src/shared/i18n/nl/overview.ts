@@ -9,7 +9,6 @@ export const overview: Translation<typeof english> = {
     expired: 'Uitgelogd',
   },
   disconnect: 'Verbreken',
-  logInAgain: 'Opnieuw inloggen',
   editsKept: 'Wijzigingen die je nog niet hebt toegepast blijven 30 minuten bewaard.',
   readFailed: {
     title: 'Instellingen uitlezen is mislukt',
@@ -27,7 +26,6 @@ export const overview: Translation<typeof english> = {
   },
   details: {
     title: 'Details',
-    mac: 'MAC-adres',
     controllerTime: 'Tijd controller',
     phoneTime: 'Tijd telefoon',
     drift: 'Afwijking',

@@ -33,7 +33,6 @@ export const settings: Translation<typeof english> = {
       title: 'Stel eerst een schermvergrendeling in',
       message:
         'Latchwire bewaart en ontgrendelt een wachtwoord alleen op een telefoon met een toegangscode, vingerafdruk of gezichtsherkenning.',
-      action: 'Naar telefooninstellingen',
     },
     invalidated: {
       title: 'Het wachtwoord is vervallen',
@@ -68,7 +67,6 @@ export const settings: Translation<typeof english> = {
   },
   trusted: {
     title: 'Vertrouwde controllers',
-    search: 'Zoek op naam of MAC',
     footer: 'Latchwire waarschuwt als een van deze controllers een andere vingerafdruk toont.',
     empty: {
       title: 'Geen vertrouwde controllers',
@@ -76,7 +74,6 @@ export const settings: Translation<typeof english> = {
         'Een controller verschijnt hier zodra je bij de eerste keer inloggen zijn vingerafdruk vertrouwt.',
     },
     detailTitle: 'Vertrouwde controller',
-    mac: 'MAC-adres',
     firstTrusted: 'Vertrouwd op',
     lastUsed: 'Laatst gebruikt',
     lastAddress: 'Laatste adres',
