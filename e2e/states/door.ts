@@ -1,5 +1,6 @@
 import { FRONT_ENTRANCE, LOADING_DOCK } from '@dev/simulator/defaultControllers';
 import type { DoorFailure } from '@features/profiles/door/useDoorSubmission';
+import { createConfig } from '@test/fixtures/createConfig';
 import { createProfileSettings } from '@test/fixtures/createProfileSettings';
 
 import { launchIntoOverview } from '../flows/controller';
@@ -69,7 +70,8 @@ export const states: ScreenState[] = [
   {
     name: 'kept',
     async open(app) {
-      await launchIntoSheet(app, createProfileSettings({ firstAddress: '10.20.4.40' }));
+      const settings = createProfileSettings({ firstAddress: '10.20.4.40' });
+      await launchIntoSheet(app, { ...settings, server: createConfig().server });
       await app.getText(app.t('profiles.door.address.kept')).waitFor();
     },
   },

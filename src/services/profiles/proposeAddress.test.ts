@@ -12,6 +12,7 @@ const REQUEST = {
   profile: { ...createProfileSettings(), id: 'own-profile' },
   mac: OWN_MAC,
   activeNetwork: createConfig({ network: { mode: 'dhcp', ip: '10.20.4.120' } }).network,
+  activeServerHost: '',
   records: [],
 };
 
@@ -151,20 +152,26 @@ describe('probes', () => {
 
 describe('a controller that is configured again', () => {
   const { network: activeNetwork } = createConfig({ network: { ip: '10.20.4.75' } });
+  const activeServerHost = REQUEST.profile.server.host;
   const ownRecord = createHistoryRecord({
     mac: OWN_MAC,
     newAddress: '10.20.4.75',
     targetConfig: createConfig({ network: activeNetwork }),
   });
 
-  it('keeps its static address in the range', async () => {
-    expect(await runProposal({ activeNetwork })).toEqual({ status: 'kept', address: '10.20.4.75' });
+  it('keeps its static address without a record when it has the server of the profile', async () => {
+    expect(await runProposal({ activeNetwork, activeServerHost })).toEqual({
+      status: 'kept',
+      address: '10.20.4.75',
+    });
   });
 
   it('does not keep an address that the history has for another controller', async () => {
     const records = [createHistoryRecord({ newAddress: '10.20.4.75' })];
 
-    expect(await runProposal({ activeNetwork, records })).toMatchObject({ address: '10.20.4.60' });
+    expect(await runProposal({ activeNetwork, activeServerHost, records })).toMatchObject({
+      address: '10.20.4.60',
+    });
   });
 
   it('keeps its recorded address although a controller of another site has it too', async () => {
@@ -175,6 +182,29 @@ describe('a controller that is configured again', () => {
 
   it('gets its recorded address back after a factory reset', async () => {
     expect(await runProposal({ records: [ownRecord] })).toMatchObject({ address: '10.20.4.75' });
+  });
+});
+
+describe('a factory address in the range', () => {
+  const FACTORY_IP = '10.20.4.60';
+
+  it('is not kept by the first new controller', async () => {
+    const { network: activeNetwork } = createConfig({ network: { ip: FACTORY_IP } });
+
+    expect(await runProposal({ activeNetwork })).toMatchObject({ address: '10.20.4.61' });
+  });
+
+  it('is not proposed once two controllers have come from it', async () => {
+    const records = [
+      createHistoryRecord({ oldAddress: FACTORY_IP, newAddress: '10.20.4.62' }),
+      createHistoryRecord({
+        mac: OTHER_CONTROLLER.mac,
+        oldAddress: FACTORY_IP,
+        newAddress: '10.20.4.61',
+      }),
+    ];
+
+    expect(await runProposal({ records })).toMatchObject({ address: '10.20.4.63' });
   });
 });
 

@@ -24,6 +24,7 @@ export interface AddressRequest {
   /** The controller that gets the address. */
   mac: string;
   activeNetwork: NetworkConfig;
+  activeServerHost: string;
   records: readonly HistoryRecord[];
 }
 
@@ -72,12 +73,21 @@ function isOtherSite(record: HistoryRecord, profile: AddressRequest['profile']):
   );
 }
 
+/** The addresses that several controllers had before a run. The next new one will have it too. */
+function listFactoryAddresses(records: readonly HistoryRecord[]): string[] {
+  const macsByOldAddress = new Map(records.map(({ oldAddress, mac }) => [oldAddress, mac]));
+  return records
+    .filter(({ oldAddress, mac }) => macsByOldAddress.get(oldAddress) !== mac)
+    .map(({ oldAddress }) => oldAddress);
+}
+
 function collectReservedAddresses(
   { link, controllers }: DiscoverySnapshot,
   { profile, mac, records }: AddressRequest,
   { gateway, dns }: StaticProfileNetwork,
 ): Set<string | null> {
   const isOtherController = (controller: { mac: string }) => controller.mac !== mac;
+  const isSameSite = (record: HistoryRecord) => !isOtherSite(record, profile);
   return new Set([
     'ip' in link ? link.ip : null,
     gateway,
@@ -86,8 +96,10 @@ function collectReservedAddresses(
     ...profile.time.ntpServers,
     ...controllers.filter(isOtherController).map((controller) => controller.ipv4),
     ...listCurrentRecords(records)
-      .filter((record) => isOtherController(record) && !isOtherSite(record, profile))
+      .filter(isSameSite)
+      .filter(isOtherController)
       .flatMap(listRecordAddresses),
+    ...listFactoryAddresses(records.filter(isSameSite)),
   ]);
 }
 
@@ -145,12 +157,15 @@ export async function proposeAddress(
     .filter((record) => record.mac === request.mac)
     .flatMap((record) => getStaticAddressInRange(record.targetConfig.network, range) ?? []);
   const activeAddress = getStaticAddressInRange(request.activeNetwork, range);
-  if (
-    activeAddress !== null &&
-    (recordedAddresses.includes(activeAddress) || !reservedAddresses.has(activeAddress))
-  ) {
+  // The server identifies a door that another phone configured, or whose record was deleted.
+  const isUnrecordedDoor =
+    request.activeServerHost === request.profile.server.host &&
+    !reservedAddresses.has(activeAddress);
+  if (activeAddress !== null && (recordedAddresses.includes(activeAddress) || isUnrecordedDoor)) {
     return { status: 'kept', address: activeAddress };
   }
+  // It may be the factory address of the controllers that are still to come.
+  reservedAddresses.add(activeAddress);
 
   const preferredAddresses = recordedAddresses.slice(0, 1);
   for (const batch of generateCandidateBatches(preferredAddresses, range, reservedAddresses)) {

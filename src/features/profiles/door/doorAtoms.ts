@@ -33,7 +33,12 @@ export const doorControllerAtom = atom((get) => {
     return null;
   }
   const { identity, activeConfig } = session;
-  return { mac: identity.mac, activeNetwork: activeConfig.network, records: get(historyAtom) };
+  return {
+    mac: identity.mac,
+    activeNetwork: activeConfig.network,
+    activeServerHost: activeConfig.server.host,
+    records: get(historyAtom),
+  };
 });
 
 export const canUseProfileAtom = atom(
