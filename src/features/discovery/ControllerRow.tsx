@@ -11,8 +11,8 @@ import { useOpenLogin } from '@features/login/useOpenLogin';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
 import { DetailLine } from '@shared/ui/DetailLine';
-import { IconTile } from '@shared/ui/IconTile';
 import { Row } from '@shared/ui/list/Row';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { Text } from '@shared/ui/Text';
 import { useCopyOnHold } from '@shared/ui/useCopyOnHold';
 import { wiredLinkAtom } from '@state/snapshots';
@@ -42,7 +42,7 @@ export const ControllerRow = memo(function ControllerRow({
     <Row
       {...copyProps}
       leading={
-        <IconTile
+        <RowIcon
           icon="hardware-chip-outline"
           tone={isSupported && !isStale ? 'accent' : 'neutral'}
         />

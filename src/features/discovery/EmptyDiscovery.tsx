@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { EmptyState } from '@shared/ui/EmptyState';
-import { IconTile } from '@shared/ui/IconTile';
 import {
   NothingFoundIllustration,
   PermissionDeniedIllustration,
@@ -12,6 +11,7 @@ import {
 } from '@shared/ui/illustrations/connectionIllustrations';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { Row } from '@shared/ui/list/Row';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
 import { servicesAtom } from '@state/services';
 import { wiredLinkAtom } from '@state/snapshots';
@@ -54,18 +54,18 @@ function TroubleshootingHints(): ReactNode {
   return (
     <ListSection>
       <Row
-        leading={<IconTile icon="bulb-outline" />}
+        leading={<RowIcon icon="bulb-outline" />}
         title={t('discovery.hints.led.title')}
         subtitle={t('discovery.hints.led.message')}
       />
       <Row
-        leading={<IconTile icon="link-outline" />}
+        leading={<RowIcon icon="link-outline" />}
         title={t('discovery.hints.cable.title')}
         subtitle={t('discovery.hints.cable.message')}
       />
       {supportsTethering && (
         <Row
-          leading={<IconTile icon="swap-horizontal" />}
+          leading={<RowIcon icon="swap-horizontal" />}
           title={t('discovery.hints.tethering.title')}
           subtitle={t('discovery.hints.tethering.message')}
           hasChevron

@@ -6,13 +6,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
+import { MAX_FONT_SCALE } from '@shared/theme/typography';
 import { AppLogo } from '@shared/ui/AppLogo';
 import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenFrame } from '@shared/ui/screen/ScreenFrame';
 import { Text } from '@shared/ui/Text';
 import { useToast } from '@shared/ui/Toast';
-import { MAX_TOOLBAR_FONT_SCALE } from '@shared/ui/ToolbarButton';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
 import { useBackButton } from '@shared/ui/useBackButton';
 import { servicesAtom } from '@state/services';
@@ -64,7 +64,7 @@ export function GuideScreen(): ReactNode {
       status={
         <View style={styles.brand}>
           <AppLogo size={28} />
-          <Text variant="headline" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
+          <Text variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}>
             {t('common.appName')}
           </Text>
         </View>
@@ -74,7 +74,7 @@ export function GuideScreen(): ReactNode {
           variant="caption"
           color="captionText"
           isTabular
-          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
         >
           {progress}
         </Text>

@@ -11,6 +11,7 @@ import { RADIUS, SPACING } from '@shared/theme/tokens';
 import { Badge } from '@shared/ui/Badge';
 import { IconTile } from '@shared/ui/IconTile';
 import { Row } from '@shared/ui/list/Row';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { Text } from '@shared/ui/Text';
 import { Touchable } from '@shared/ui/Touchable';
 import { parsedDraftAtom } from '@state/configDraft';
@@ -64,7 +65,7 @@ export function SectionTile({
   );
 
   return isRow ? (
-    <Row {...pressableProps} leading={<IconTile icon={icon} />} hasChevron>
+    <Row {...pressableProps} leading={<RowIcon icon={icon} />} hasChevron>
       {description}
     </Row>
   ) : (

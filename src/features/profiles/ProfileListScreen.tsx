@@ -11,10 +11,10 @@ import { Badge } from '@shared/ui/Badge';
 import { Button } from '@shared/ui/Button';
 import { DetailLine } from '@shared/ui/DetailLine';
 import { EmptyState } from '@shared/ui/EmptyState';
-import { IconTile } from '@shared/ui/IconTile';
 import { EmptyProfilesIllustration } from '@shared/ui/illustrations/emptyListIllustrations';
 import { ListCell } from '@shared/ui/list/ListCell';
 import { SectionFooter } from '@shared/ui/list/ListSection';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { SwipeRow } from '@shared/ui/list/SwipeRow';
 import { ListScreen } from '@shared/ui/screen/ListScreen';
 import { Text } from '@shared/ui/Text';
@@ -80,7 +80,7 @@ function ProfileRow({ profile, onDelete }: ProfileRowProps): ReactNode {
     <SwipeRow
       aria-label={name}
       aria-valuetext={[...details, passwordLabel].filter(Boolean).join(', ')}
-      leading={<IconTile icon="business-outline" />}
+      leading={<RowIcon icon="business-outline" />}
       hasChevron
       deleteLabel={t('common.delete')}
       onDelete={() => onDelete(profile)}

@@ -39,4 +39,13 @@ export const TEXT_STYLES = StyleSheet.create({
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-export const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = {
+  body: 2,
+  /** Keeps a MAC on one line of a row at 320 points. */
+  mono: 1.75,
+  /** Both platforms scale their own titles less than body text. */
+  title: 1.5,
+  /** Keeps an IPv4 address inside its field, and most of the screen free of the action bar. */
+  control: 1.5,
+  toolbar: 1.2,
+};

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, type Tone, TONE_COLORS } from '../theme/tokens';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 interface BadgeProps {
   label: string;
@@ -21,7 +22,13 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactNode {
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} color={foreground} size={icon === 'ellipse' ? 9 : 13} />}
-        <Text variant="badge" color={foreground} isTabular style={styles.label}>
+        <Text
+          variant="badge"
+          color={foreground}
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

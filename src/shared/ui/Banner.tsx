@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, type Tone, TONE_COLORS } from '../theme/tokens';
+import { useHasExtraLargeText } from '../theme/useHasLargeText';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -42,6 +43,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isStacked = useHasExtraLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? title : null);
 
@@ -49,6 +51,7 @@ export function Banner({
     <View
       style={[
         styles.banner,
+        isStacked && styles.stackedBanner,
         { backgroundColor: colors[background], borderColor: colors[foreground] + BORDER_ALPHA_HEX },
       ]}
     >
@@ -57,7 +60,7 @@ export function Banner({
       ) : (
         <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       )}
-      <View style={styles.content}>
+      <View style={isStacked ? styles.stackedContent : styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           <Text variant="subheadline" color={tone === 'neutral' ? 'text' : foreground}>
             {title}
@@ -89,7 +92,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
+  stackedBanner: { flexDirection: 'column', gap: SPACING.xs },
   content: { flex: 1, gap: 2 },
+  stackedContent: { alignSelf: 'stretch', gap: 2 },
   text: { gap: 2 },
   // The touch target extends into the banner's padding.
   action: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },

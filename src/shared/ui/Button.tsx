@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createStyles } from '../theme/createStyles';
 import { type ColorName, RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 const LABEL_COLORS = {
   primary: 'onAccent',
@@ -54,12 +55,24 @@ export function Button({
     >
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon name={icon} color={color} />}
-      <Text variant="headline" color={color} align="center" style={styles.label}>
+      <Text
+        variant="headline"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={styles.label}
+      >
         {label}
       </Text>
       {count !== undefined && (
         <View style={styles.count}>
-          <Text variant="label" color="accent" align="center" isTabular>
+          <Text
+            variant="label"
+            color="accent"
+            align="center"
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          >
             {count}
           </Text>
         </View>

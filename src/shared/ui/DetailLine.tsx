@@ -41,5 +41,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.captionText,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { DetailLine } from './DetailLine';
-import { IconTile } from './IconTile';
 import { ListCell } from './list/ListCell';
 import { Row } from './list/Row';
+import { RowIcon } from './list/RowIcon';
 import { Text } from './Text';
 import { useCopyOnHold } from './useCopyOnHold';
 
@@ -19,7 +19,7 @@ export function DeviceCard({ name, details, trailing }: DeviceCardProps): ReactN
 
   return (
     <ListCell isFirst isLast>
-      <Row {...copyProps} leading={<IconTile icon="hardware-chip-outline" />} trailing={trailing}>
+      <Row {...copyProps} leading={<RowIcon icon="hardware-chip-outline" />} trailing={trailing}>
         <Text variant="headline">{name}</Text>
         <DetailLine details={details} />
       </Row>

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   label: { flexShrink: 1 },
 });

@@ -1,12 +1,25 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  PixelRatio,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+} from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/typography';
 
-// Both platforms scale their own titles less than body text.
-const MAX_TITLE_FONT_SCALE = 1.5;
+// Without hyphenation Android breaks a word that is wider than its line at any letter. It slows
+// text layout, so only enlarged text has it.
+const HYPHENATION_FREQUENCY = PixelRatio.getFontScale() > 1 ? 'normal' : 'none';
+
+function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'largeTitle' || variant === 'title') {
+    return MAX_FONT_SCALE.title;
+  }
+  return variant.startsWith('mono') ? MAX_FONT_SCALE.mono : MAX_FONT_SCALE.body;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,11 +38,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const isTitle = variant === 'largeTitle' || variant === 'title';
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      android_hyphenationFrequency={HYPHENATION_FREQUENCY}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },

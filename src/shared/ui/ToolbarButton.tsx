@@ -6,8 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createStyles } from '../theme/createStyles';
 import { SIZE, SPACING } from '../theme/tokens';
-
-export const MAX_TOOLBAR_FONT_SCALE = 1.2;
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 interface ToolbarButtonProps {
   label: string;
@@ -36,7 +35,7 @@ export function ToolbarButton({ label, icon, onPress, isDisabled }: ToolbarButto
             <Text
               variant="subheadline"
               color={color}
-              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
             >
               {label}
             </Text>

@@ -5,6 +5,7 @@ import Animated, { FadeIn, LinearTransition, ZoomIn } from 'react-native-reanima
 import type { ApplyStep, ReconnectProgress } from '@controller/apply/types';
 import type { Translate } from '@shared/i18n/translate';
 import { useTranslation } from '@shared/i18n/useTranslation';
+import { useHasExtraLargeText } from '@shared/theme/useHasLargeText';
 import { useMotion } from '@shared/theme/useMotion';
 import { Icon } from '@shared/ui/Icon';
 import { ListSection } from '@shared/ui/list/ListSection';
@@ -61,6 +62,7 @@ export function StepList({ steps, reconnect }: StepListProps): ReactNode {
 function StepRow({ step, caption }: { step: ApplyStep; caption: string }): ReactNode {
   const { t } = useTranslation();
   const { fadeMs, layoutMs } = useMotion();
+  const isStacked = useHasExtraLargeText();
   const { name, status } = step;
   const title = t(`apply.steps.${name}.title`);
   const label = `${title}, ${caption}`;
@@ -80,7 +82,7 @@ function StepRow({ step, caption }: { step: ApplyStep; caption: string }): React
             )}
           </Animated.View>
         }
-        trailing={<StepDuration step={step} />}
+        trailing={!isStacked && <StepDuration step={step} />}
       >
         <Text variant="headline" color={status === 'pending' ? 'captionText' : 'text'}>
           {title}
@@ -88,6 +90,7 @@ function StepRow({ step, caption }: { step: ApplyStep; caption: string }): React
         <Text variant="caption" color={status === 'failed' ? 'danger' : 'captionText'}>
           {caption}
         </Text>
+        {isStacked && <StepDuration step={step} />}
       </Row>
     </Animated.View>
   );

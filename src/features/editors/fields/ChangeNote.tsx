@@ -26,12 +26,14 @@ export function ChangeNote({ form, field }: ChangeNoteProps): ReactNode {
   }
   return (
     <View style={styles.line}>
-      <Badge label={t('common.field.changed')} />
-      <Text variant="caption" color="captionText" style={styles.previousValue}>
-        {change.previousValue
-          ? t('common.field.previousValue', { value: change.previousValue })
-          : t('common.field.previouslyEmpty')}
-      </Text>
+      <View style={styles.note}>
+        <Badge label={t('common.field.changed')} />
+        <Text variant="caption" color="captionText" style={styles.previousValue}>
+          {change.previousValue
+            ? t('common.field.previousValue', { value: change.previousValue })
+            : t('common.field.previouslyEmpty')}
+        </Text>
+      </View>
       <IconButton
         icon="arrow-undo-outline"
         label={t('common.field.undo', { label: getFieldLabel(t, field) })}
@@ -49,5 +51,14 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
     paddingLeft: SPACING.xs,
   },
-  previousValue: { flex: 1 },
+  note: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+    paddingVertical: SPACING.xs,
+  },
+  previousValue: { maxWidth: '100%' },
 });

@@ -96,6 +96,12 @@ function FieldValue({ source, field, config }: FieldValueProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  value: { flex: 1, textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { maxWidth: '100%' },
 });

@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { useTranslation } from '@shared/i18n/useTranslation';
-import { IconTile } from '@shared/ui/IconTile';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { RadioRow } from '@shared/ui/list/RadioRow';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { profilesAtom } from '@state/snapshots';
 
 import { formatAddressRange } from '../formatAddressRange';
@@ -25,7 +25,7 @@ export function ProfileChoices({ selectedProfileId, onSelect }: ProfileChoicesPr
           key={profile.id}
           title={profile.name}
           subtitle={formatAddressRange(t, profile)}
-          leading={<IconTile icon="business-outline" />}
+          leading={<RowIcon icon="business-outline" />}
           isSelected={profile.id === selectedProfileId}
           onSelect={() => onSelect(profile.id)}
         />

@@ -8,10 +8,10 @@ import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { SPACING } from '@shared/theme/tokens';
 import { AppLogo } from '@shared/ui/AppLogo';
-import { IconTile } from '@shared/ui/IconTile';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { NavigationRow } from '@shared/ui/list/NavigationRow';
 import { Row } from '@shared/ui/list/Row';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { ValueRow } from '@shared/ui/list/ValueRow';
 import { Screen } from '@shared/ui/screen/Screen';
 import { Text } from '@shared/ui/Text';
@@ -52,7 +52,7 @@ export function AboutScreen(): ReactNode {
           <Row
             key={name}
             accessible
-            leading={<IconTile icon={icon} />}
+            leading={<RowIcon icon={icon} />}
             title={t(`settings.about.egress.${name}.title`)}
             subtitle={t(`settings.about.egress.${name}.message`)}
           />

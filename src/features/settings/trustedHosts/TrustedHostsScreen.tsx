@@ -11,10 +11,10 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { DetailLine } from '@shared/ui/DetailLine';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { SearchField } from '@shared/ui/field/SearchField';
-import { IconTile } from '@shared/ui/IconTile';
 import { EmptyTrustedListIllustration } from '@shared/ui/illustrations/emptyListIllustrations';
 import { ListCell } from '@shared/ui/list/ListCell';
 import { SectionFooter } from '@shared/ui/list/ListSection';
+import { RowIcon } from '@shared/ui/list/RowIcon';
 import { SwipeRow } from '@shared/ui/list/SwipeRow';
 import { ListScreen } from '@shared/ui/screen/ListScreen';
 import { Text } from '@shared/ui/Text';
@@ -81,7 +81,7 @@ function TrustedHostRow({ host, onForget }: TrustedHostRowProps): ReactNode {
     <SwipeRow
       aria-label={name}
       aria-valuetext={details.join(', ')}
-      leading={<IconTile icon="finger-print" />}
+      leading={<RowIcon icon="finger-print" />}
       hasChevron
       deleteLabel={t('settings.trusted.forget')}
       onDelete={() => onForget(host)}

@@ -18,6 +18,7 @@ export const common = {
   macAddress: 'MAC address',
   openPhoneSettings: 'Open phone settings',
   openSettingsFailed: 'Could not open the settings. Open them from the home screen.',
+  search: 'Search',
   clearSearch: 'Clear search',
   positionSeparator: 'of',
   field: {

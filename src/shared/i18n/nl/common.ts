@@ -21,6 +21,7 @@ export const common: Translation<typeof english> = {
   macAddress: 'MAC-adres',
   openPhoneSettings: 'Naar telefooninstellingen',
   openSettingsFailed: 'De instellingen openen lukt niet. Open ze via het beginscherm.',
+  search: 'Zoeken',
   clearSearch: 'Zoekopdracht wissen',
   positionSeparator: 'van',
   field: {

@@ -14,7 +14,7 @@ export const login: Translation<typeof english> = {
   wrongPassword: 'Gebruikersnaam of wachtwoord klopt niet. Probeer het opnieuw.',
   wrongStoredPassword:
     'De controller weigert deze gegevens. Controleer de gebruikersnaam, of zet de schakelaar uit en typ het wachtwoord.',
-  useDefaultPassword: 'Standaardwachtwoord gebruiken',
+  useDefaultPassword: 'Standaard\u00ADwachtwoord gebruiken',
   useProfilePassword: 'Wachtwoord van ‘%{name}’ gebruiken',
   unlockPrompt: 'Ontgrendel het opgeslagen wachtwoord voor %{name}',
   unlockHint: 'Bij het inloggen vraagt je telefoon om het te ontgrendelen.',
@@ -120,7 +120,7 @@ export const login: Translation<typeof english> = {
         'Er is niets verstuurd. Log opnieuw in om het te ontgrendelen, of zet de schakelaar uit en typ het.',
     },
     noScreenLock: {
-      title: 'Geen schermvergrendeling',
+      title: 'Geen scherm\u00ADvergrendeling',
       message:
         'Die is nodig voor een opgeslagen wachtwoord. Stel er een in, of zet de schakelaar uit en typ het wachtwoord.',
     },

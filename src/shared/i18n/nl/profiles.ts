@@ -2,7 +2,7 @@ import type { profiles as english } from '../en/profiles';
 import type { Translation } from '../types';
 
 export const profiles: Translation<typeof english> = {
-  title: 'Locatieprofielen',
+  title: 'Locatie\u00ADprofielen',
   add: 'Profiel toevoegen',
   saveFromRun: 'Opslaan als locatieprofiel',
   listFooter: 'Log in op een controller en tik op ‘Profiel gebruiken’ om er een toe te passen.',
@@ -54,7 +54,7 @@ export const profiles: Translation<typeof english> = {
     failed: 'Het profiel is niet verwijderd. Probeer het opnieuw.',
   },
   password: {
-    title: 'Controllerwachtwoord',
+    title: 'Controller\u00ADwachtwoord',
     none: 'Controllers houden hun eigen wachtwoord',
     included: 'Met wachtwoord',
     erased: 'Wachtwoord gewist',

@@ -8,7 +8,7 @@ export const settings: Translation<typeof english> = {
   language: { title: 'Taal', en: 'English', nl: 'Nederlands' },
   appearance: { title: 'Weergave', light: 'Licht', dark: 'Donker' },
   security: 'Beveiliging',
-  commissioning: 'Inbedrijfstelling',
+  commissioning: 'Inbedrijf\u00ADstelling',
   privacy: 'Privacy',
   diagnostics: {
     title: 'Diagnostiek versturen',
@@ -30,7 +30,7 @@ export const settings: Translation<typeof english> = {
         'Het wordt alleen gebruikt als je dat bij het inloggen aanzet, en je ontgrendelt het elke keer.',
     },
     noScreenLock: {
-      title: 'Stel eerst een schermvergrendeling in',
+      title: 'Stel eerst een scherm\u00ADvergrendeling in',
       message:
         'Latchwire bewaart en ontgrendelt een wachtwoord alleen op een telefoon met een toegangscode, vingerafdruk of gezichtsherkenning.',
     },
@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
         'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Op je controllers is niets veranderd.',
       action: 'Opnieuw invoeren',
     },
-    username: 'Gebruikersnaam',
+    username: 'Gebruikers\u00ADnaam',
     password: 'Wachtwoord',
     storedAt: 'Opgeslagen op',
     replace: 'Wachtwoord vervangen',
@@ -60,7 +60,7 @@ export const settings: Translation<typeof english> = {
         'Deze telefoon heeft geen schermvergrendeling. Stel die in bij de telefooninstellingen en sla opnieuw op.',
       failed: 'Je telefoon kon het niet bewaren, dus er is niets gewijzigd. Sla opnieuw op.',
     },
-    deleteTitle: 'Standaardwachtwoord verwijderen?',
+    deleteTitle: 'Standaard\u00ADwachtwoord verwijderen?',
     deleteMessage:
       'De gebruikersnaam en het wachtwoord worden van deze telefoon verwijderd. Controllers houden hun inloggegevens, dus zorg dat je die kent.',
     deleteFailed: 'Het wachtwoord is niet verwijderd. Probeer het opnieuw.',
@@ -109,7 +109,7 @@ export const settings: Translation<typeof english> = {
     },
   },
   licenses: {
-    title: 'Opensourcelicenties',
+    title: 'Opensource\u00ADlicenties',
     count: { one: '1 onderdeel', other: '%{count} onderdelen' },
     detailTitle: 'Licentie',
   },

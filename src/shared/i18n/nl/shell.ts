@@ -34,7 +34,7 @@ export const shell: Translation<typeof english> = {
       loss: 'Je moet ze opnieuw vertrouwen, zonder waarschuwing als een identiteit is gewijzigd.',
     },
     defaultCredential: {
-      name: 'Standaardwachtwoord',
+      name: 'Standaard\u00ADwachtwoord',
       loss: 'De opgeslagen gebruikersnaam en het wachtwoord worden gewist.',
     },
     profiles: {
@@ -42,7 +42,7 @@ export const shell: Translation<typeof english> = {
       loss: 'Onleesbare profielen worden gewist, met hun wachtwoorden.',
     },
     passwordAssignments: {
-      name: 'Wachtwoordsuggesties',
+      name: 'Wachtwoord\u00ADsuggesties',
       loss: 'De app vergeet welk profielwachtwoord bij welke controller hoort.',
     },
     history: { name: 'Geschiedenis', loss: 'Onleesbare registraties worden gewist.' },

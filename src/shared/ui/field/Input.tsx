@@ -32,7 +32,7 @@ export function Input({ isMono, style, ...inputProps }: InputProps): ReactNode {
       keyboardAppearance={scheme}
       cursorColor={colors.accent}
       placeholderTextColor={colors.captionText}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       style={[styles.input, isMono && styles.mono, style]}
       {...inputProps}
     />

@@ -5,11 +5,12 @@ import { Input } from './Input';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
 interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder unless large text would clip it. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [typedText, setTypedText] = useOptimistic(value);
 
   // A keystroke renders only the field. The results follow in a render that the next can interrupt.
@@ -34,7 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('common.search') : label}
         returnKeyType="search"
         value={typedText}
         onChangeText={changeText}

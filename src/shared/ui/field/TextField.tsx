@@ -121,11 +121,13 @@ const useStyles = createStyles(({ colors }) => ({
   labelLine: {
     minHeight: 20,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  label: { flex: 1 },
+  label: { maxWidth: '100%' },
   box: {
     minHeight: SIZE.control,
     flexDirection: 'row',

@@ -4,9 +4,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { SIZE, SPACING } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useMotion } from '../../theme/useMotion';
 import { Text } from '../Text';
-import { MAX_TOOLBAR_FONT_SCALE, ToolbarButton } from '../ToolbarButton';
+import { ToolbarButton } from '../ToolbarButton';
 
 const COLLAPSED_TITLE_SCALE = 0.72;
 
@@ -53,7 +54,7 @@ function ToolbarTitle({
   isCollapsed,
 }: CollapsibleToolbarProps): ReactNode {
   const { fadeMs } = useMotion();
-  const textProps = { children: title, maxFontSizeMultiplier: MAX_TOOLBAR_FONT_SCALE };
+  const textProps = { children: title, maxFontSizeMultiplier: MAX_FONT_SCALE.toolbar };
 
   if (title === undefined || (titleVariant === 'large' && !isCollapsed)) {
     return status;
