@@ -36,6 +36,7 @@ export function FailedResult({ outcome, steps }: FailedResultProps): ReactNode {
         title={t(`apply.controllerState.${controllerState}.title`)}
         message={t(`apply.controllerState.${controllerState}.message`)}
       />
+      {!isUnchanged && <AccessDetails access={outcome} />}
       {reason !== null && (
         <ListSection title={t('apply.rejectionReason')}>
           <Row>
@@ -52,7 +53,6 @@ export function FailedResult({ outcome, steps }: FailedResultProps): ReactNode {
           ))}
         </ListSection>
       )}
-      {!isUnchanged && <AccessDetails access={outcome} />}
       <StepList steps={steps} reconnect={null} />
     </ResultScreen>
   );

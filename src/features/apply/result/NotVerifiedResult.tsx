@@ -20,13 +20,13 @@ export function NotVerifiedResult({ outcome }: { outcome: NotVerifiedOutcome }):
       message={t(`apply.notVerified.reasons.${reason}`)}
       footer={<RetryButtons retryLabel={t('apply.checkAgain')} />}
     >
+      <AccessDetails access={outcome} />
       <Banner
         tone="neutral"
         title={t('apply.notVerified.storedTitle')}
         message={t('apply.notVerified.storedMessage')}
       />
       {otherDeviceHosts.length > 0 && <OtherDeviceNotice hosts={otherDeviceHosts} />}
-      <AccessDetails access={outcome} />
     </ResultScreen>
   );
 }

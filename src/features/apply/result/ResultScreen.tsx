@@ -7,6 +7,7 @@ import { playHaptic } from '@shared/theme/haptics';
 import { useMotion } from '@shared/theme/useMotion';
 import { Banner } from '@shared/ui/Banner';
 import { EmptyState } from '@shared/ui/EmptyState';
+import { ResultHeader } from '@shared/ui/ResultHeader';
 import { Screen } from '@shared/ui/screen/Screen';
 import { StatusIcon } from '@shared/ui/StatusIcon';
 import { useAnnouncement } from '@shared/ui/useAnnouncement';
@@ -43,16 +44,24 @@ export function ResultScreen({
 
   return (
     <Screen footer={footer}>
-      <EmptyState
-        graphic={
-          <Animated.View entering={ZoomIn.duration(layoutMs)}>
-            <StatusIcon icon={icon} tone={tone} />
-          </Animated.View>
-        }
-        title={title}
-        titleVariant="largeTitle"
-        message={message}
-      />
+      {tone === 'success' ? (
+        <EmptyState
+          graphic={
+            <Animated.View entering={ZoomIn.duration(layoutMs)}>
+              <StatusIcon icon={icon} tone={tone} />
+            </Animated.View>
+          }
+          title={title}
+          titleVariant="largeTitle"
+          message={message}
+        />
+      ) : (
+        <ResultHeader
+          graphic={<StatusIcon icon={icon} tone={tone} size="compact" />}
+          title={title}
+          message={message}
+        />
+      )}
       {hasRecordUpdateFailed && (
         <Banner
           tone="warning"

@@ -39,16 +39,6 @@ export function Differences({ record, activeConfig, fields }: DifferencesProps):
 
   return (
     <>
-      <Banner
-        tone="warning"
-        title={t('history.check.mismatch.restartTitle')}
-        message={t('history.check.mismatch.restartMessage')}
-        action={
-          isUnresolved
-            ? { label: t('history.check.mismatch.markFailed'), onPress: markAsFailed }
-            : undefined
-        }
-      />
       <ListSection>
         {fields.map((field) =>
           field === 'security.newPassword' ? (
@@ -66,6 +56,16 @@ export function Differences({ record, activeConfig, fields }: DifferencesProps):
           ),
         )}
       </ListSection>
+      <Banner
+        tone="warning"
+        title={t('history.check.mismatch.restartTitle')}
+        message={t('history.check.mismatch.restartMessage')}
+        action={
+          isUnresolved
+            ? { label: t('history.check.mismatch.markFailed'), onPress: markAsFailed }
+            : undefined
+        }
+      />
     </>
   );
 }

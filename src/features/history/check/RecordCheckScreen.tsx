@@ -9,6 +9,7 @@ import { useTranslation } from '@shared/i18n/useTranslation';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { ValueRow } from '@shared/ui/list/ValueRow';
+import { ResultHeader } from '@shared/ui/ResultHeader';
 import { Screen } from '@shared/ui/screen/Screen';
 import { Spinner } from '@shared/ui/Spinner';
 import { StatusIcon } from '@shared/ui/StatusIcon';
@@ -25,7 +26,7 @@ import { type CheckState, useRecordCheck } from './useRecordCheck';
 const GRAPHICS: Record<CheckState['status'], ReactNode> = {
   reading: <Spinner size="large" />,
   verified: <StatusIcon icon="checkmark-sharp" tone="success" />,
-  mismatch: <StatusIcon icon="alert" tone="warning" />,
+  mismatch: <StatusIcon icon="alert" tone="warning" size="compact" />,
   passwordUnconfirmed: <StatusIcon icon="key" tone="accent" />,
   readFailed: <StatusIcon icon="close" tone="danger" />,
   saveFailed: <StatusIcon icon="close" tone="danger" />,
@@ -78,22 +79,22 @@ function CheckResult({ record }: { record: HistoryRecord }): ReactNode {
   const title = t(`history.check.${state.status}.title`);
   const fields = formatFieldLabels(t, state.status === 'mismatch' ? state.differingFields : []);
   const message = t(`history.check.${state.status}.message`, { name, fields });
+  const headerProps = { graphic: GRAPHICS[state.status], title, message };
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <Screen footer={<CheckActions {...controls} onOpenOverview={openOverview} />}>
-      <EmptyState
-        graphic={GRAPHICS[state.status]}
-        titleVariant="largeTitle"
-        title={title}
-        message={message}
-      />
-      {state.status === 'mismatch' && (
-        <Differences
-          record={record}
-          activeConfig={state.activeConfig}
-          fields={state.differingFields}
-        />
+      {state.status === 'mismatch' ? (
+        <>
+          <ResultHeader {...headerProps} />
+          <Differences
+            record={record}
+            activeConfig={state.activeConfig}
+            fields={state.differingFields}
+          />
+        </>
+      ) : (
+        <EmptyState {...headerProps} titleVariant="largeTitle" />
       )}
       {state.status === 'verified' && (
         <ListSection>
