@@ -3,12 +3,11 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { parseTimeZone, searchTimeZones } from '@controller/config/timeZones';
 import { useTranslation } from '@shared/i18n/useTranslation';
-import { EmptyState } from '@shared/ui/EmptyState';
+import { EmptySearchResult } from '@shared/ui/EmptySearchResult';
 import { SearchField } from '@shared/ui/field/SearchField';
 import { ListCell } from '@shared/ui/list/ListCell';
 import { RadioRow } from '@shared/ui/list/RadioRow';
 import { ListScreen } from '@shared/ui/screen/ListScreen';
-import { StatusIcon } from '@shared/ui/StatusIcon';
 
 interface TimeZonePickerProps {
   selectedZone: string;
@@ -58,10 +57,11 @@ export function TimeZonePicker({
         </ListCell>
       )}
       emptyState={
-        <EmptyState
-          graphic={<StatusIcon icon="earth" tone="neutral" />}
+        <EmptySearchResult
           title={t('editors.timeZonePicker.noMatchTitle')}
           message={t('editors.timeZonePicker.noMatchMessage')}
+          showAllLabel={t('editors.timeZonePicker.showAll')}
+          onShowAll={() => setQuery('')}
         />
       }
     />

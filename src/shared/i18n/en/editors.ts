@@ -59,6 +59,7 @@ export const editors = {
     phoneZone: 'This phone’s time zone',
     noMatchTitle: 'No time zone found',
     noMatchMessage: 'Try the English name of the nearest large city, such as Brussels.',
+    showAll: 'Show all time zones',
   },
   passwordChecklist: {
     hasValidLength: '%{minLength} to %{maxLength} characters',

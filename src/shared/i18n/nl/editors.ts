@@ -63,6 +63,7 @@ export const editors: Translation<typeof english> = {
     phoneZone: 'Tijdzone van deze telefoon',
     noMatchTitle: 'Geen tijdzone gevonden',
     noMatchMessage: 'Probeer de Engelse naam van een grote stad in de buurt, zoals Brussels.',
+    showAll: 'Alle tijdzones tonen',
   },
   passwordChecklist: {
     hasValidLength: '%{minLength} tot %{maxLength} tekens',
