@@ -62,7 +62,7 @@ describe('the status', () => {
     ['No controllers found', { controllers: [], hasSearchTimedOut: true }],
     ['Network too large to scan', { subnetScan: { status: 'subnetTooLarge' } }],
     ['A VPN blocks the cable', { blockedBy: 'vpn' }],
-    ['It holds 1,024 controllers, and further ones are left out.', { isListFull: true }],
+    ['It holds 1,024 controllers. The rest are not shown.', { isListFull: true }],
   ])('reads "%s"', async (expectedText, changes) => {
     await renderApp(services);
 

@@ -247,7 +247,7 @@ describe('with a stored default password', () => {
   it.each([
     ['Stored password not unlocked', () => phone.cancelNextPrompt()],
     ['This phone has no screen lock', () => phone.setScreenLock('none')],
-    ['The stored password is gone', () => phone.invalidateBiometrics()],
+    ['The stored password was erased', () => phone.invalidateBiometrics()],
   ])('shows "%s" when the read fails for that reason', async (expectedTitle, injectFault) => {
     await renderLogin();
     injectFault();

@@ -111,7 +111,7 @@ describe('a profile whose password a controller has', () => {
 
     await openFromList('Head office', 'Show password');
 
-    expect(screen.getByText('The password must be entered again')).toBeOnTheScreen();
+    expect(screen.getByText('The stored password was erased')).toBeOnTheScreen();
   });
 
   it('shows an edited setting after Save', async () => {

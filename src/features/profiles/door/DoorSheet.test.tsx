@@ -193,7 +193,7 @@ describe('with a profile', () => {
 
   it.each([
     ['Stored password not unlocked', () => phone.cancelNextPrompt()],
-    ['The stored password is gone', () => phone.invalidateBiometrics()],
+    ['The stored password was erased', () => phone.invalidateBiometrics()],
     ['This phone has no screen lock', () => phone.setScreenLock('none')],
   ])('shows "%s" and edits nothing', async (title, arrangeFailure) => {
     await openSheet();

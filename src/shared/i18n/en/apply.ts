@@ -64,7 +64,7 @@ export const apply = {
   },
   otherDevice: {
     title: 'Another device answers at %{hosts}',
-    message: 'Its identity is not this controller’s, so it was sent no password.',
+    message: 'It does not have this controller’s identity, so no password was sent.',
   },
   verified: {
     title: 'Controller configured',
@@ -104,7 +104,7 @@ export const apply = {
       'The new IP address is already in use on this network. Go back and choose another.',
     blockedByVpn: 'A VPN on this phone blocks the cable. Turn it off and retry.',
     recordFailed:
-      'This run could not be saved in the history. Free up storage on the phone and retry.',
+      'This change could not be saved in the history. Free up storage on the phone and retry.',
     rejected: 'The controller rejected the new settings. Retry, or go back to change them.',
     mismatch: 'The settings that were read back differ from yours. Retry to write them again.',
     internalError: 'Something went wrong in the app. A retry checks the controller first.',
@@ -114,7 +114,7 @@ export const apply = {
   controllerState: {
     unchanged: {
       title: 'The controller is unchanged',
-      message: 'It keeps its old settings, also after a restart.',
+      message: 'It keeps its old settings, even after a restart.',
     },
     earlierRunUnverified: {
       title: 'An earlier change may apply at restart',
@@ -157,6 +157,6 @@ export const apply = {
   recordUpdateFailed: {
     title: 'The history was not updated',
     message:
-      'This result could not be saved on the phone, so the history lists the run as not verified. Free up storage and check it from there.',
+      'This result could not be saved on the phone, so the history lists the change as not verified. Free up storage and check it from there.',
   },
 } as const;

@@ -73,7 +73,7 @@ export const discovery = {
   },
   listFull: {
     title: 'The list is full',
-    message: 'It holds %{limit} controllers, and further ones are left out.',
+    message: 'It holds %{limit} controllers. The rest are not shown.',
   },
   connect: {
     title: 'Connect by address',

@@ -21,7 +21,7 @@ export const editors = {
   optional: 'Optional',
   subnetMask: 'Subnet mask',
   hints: {
-    hostname: 'The name under which this controller appears in the list.',
+    hostname: 'The controller’s name in the list.',
     serverHost: 'The hostname or IP address of the access-control server.',
     useTls: 'Encrypts the connection to the server',
     sshEnabled: 'This app needs it to connect',
@@ -57,7 +57,7 @@ export const editors = {
   timeZonePicker: {
     search: 'Search city or region',
     phoneZone: 'This phone’s time zone',
-    noMatchTitle: 'No time zone found',
+    noMatchTitle: 'No matching time zone',
     noMatchMessage: 'Try the English name of the nearest large city, such as Brussels.',
     showAll: 'Show all time zones',
   },

@@ -58,7 +58,7 @@ export const history = {
     title: 'Export history',
     message: 'A CSV file for Excel, without passwords.',
     all: 'All records',
-    failed: 'The export failed. Your history is intact, so try again.',
+    failed: 'The export failed. Nothing was lost. Try again.',
   },
   unresolved: {
     title: '%{name} is not verified',
@@ -85,7 +85,7 @@ export const history = {
       message: 'Not as intended on %{name}: %{fields}.',
       expected: 'Intended',
       active: 'Active',
-      passwordInactive: 'The controller still has another password.',
+      passwordInactive: 'The controller still has a different password.',
       restartTitle: 'A restart may still activate this change',
       restartMessage:
         'The intended settings may be stored on the controller. Apply them again from the overview, or restart it and check again. If they then still differ, mark the change as failed.',

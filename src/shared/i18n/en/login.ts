@@ -83,7 +83,7 @@ export const login = {
     otherDevice: {
       title: 'Another controller answers',
       message:
-        'The controller at %{address} has another MAC, and was left unchanged. Go back to the list and choose yours again.',
+        'The controller at %{address} has a different MAC address and was left unchanged. Go back to the list and choose yours again.',
     },
     hostKeyMismatch: {
       title: 'Identity changed while connecting',
@@ -106,7 +106,7 @@ export const login = {
     },
     paused: {
       title: 'Login paused',
-      message: 'After three failed attempts, login to this controller waits for 30 seconds.',
+      message: 'After three failed attempts on this controller, you have to wait 30 seconds.',
     },
     unlockCanceled: {
       title: 'Stored password not unlocked',
@@ -118,7 +118,7 @@ export const login = {
         'A stored password needs one. Set a screen lock, or turn the switch off and type the password.',
     },
     passwordInvalidated: {
-      title: 'The stored password is gone',
+      title: 'The stored password was erased',
       message:
         'The phone erased it, which happens when its fingerprints or face data change. Type the password to log in.',
     },

@@ -117,7 +117,7 @@ export const profiles = {
     submit: 'Continue to review',
     submitWithoutPassword: 'Skip the new password',
     failures: {
-      canceled: 'Nothing has changed. Continue again to unlock it, or skip the new password.',
+      canceled: 'Nothing has changed. Try again to unlock it, or skip the new password.',
       noScreenLock: 'Set one to unlock this profile’s password, or skip the new password.',
       invalidated:
         'Your phone’s biometrics or screen lock changed. Enter the password again, or skip it.',

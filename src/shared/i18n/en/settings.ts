@@ -30,7 +30,7 @@ export const settings = {
         'Latchwire stores and unlocks a password only on a phone with a passcode, fingerprint or face unlock.',
     },
     invalidated: {
-      title: 'The password must be entered again',
+      title: 'The stored password was erased',
       message:
         'Your phone erased it because its fingerprints, face unlock or screen lock changed. Your controllers are not affected.',
       action: 'Enter password again',
@@ -60,7 +60,7 @@ export const settings = {
   },
   trusted: {
     title: 'Trusted controllers',
-    footer: 'Latchwire warns you if one of these controllers presents another fingerprint.',
+    footer: 'Latchwire warns you if one of these controllers presents a different fingerprint.',
     empty: {
       title: 'No trusted controllers',
       message: 'A controller appears here once you trust its fingerprint at your first login.',

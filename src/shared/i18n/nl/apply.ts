@@ -97,9 +97,9 @@ export const apply: Translation<typeof english> = {
     timeout: 'De controller antwoordde niet op tijd. Controleer de kabel en probeer het opnieuw.',
     connectionClosed: 'De verbinding viel weg. Controleer de kabel en probeer het opnieuw.',
     outputTooLarge:
-      'De controller stuurde meer gegevens dan de app aanneemt. Herstart hem en probeer het opnieuw.',
+      'De controller stuurde meer gegevens dan de app kan verwerken. Herstart hem en probeer het opnieuw.',
     uploadFailed:
-      'De controller nam het bestand niet aan. Mogelijk is zijn opslag vol. Herstart hem en probeer het opnieuw.',
+      'De controller weigerde het bestand. Mogelijk is zijn opslag vol. Herstart hem en probeer het opnieuw.',
     commandFailed: 'De controller meldde een fout. Herstart hem als het opnieuw misgaat.',
     protocolError:
       'Het antwoord van de controller was onleesbaar. Controleer de firmware als het opnieuw misgaat.',
@@ -115,7 +115,7 @@ export const apply: Translation<typeof english> = {
     rejected:
       'De controller weigerde de nieuwe instellingen. Probeer het opnieuw, of ga terug om ze aan te passen.',
     mismatch:
-      'De teruggelezen instellingen wijken af van die van jou. Probeer ze opnieuw te schrijven.',
+      'De teruggelezen instellingen wijken af van wat je hebt ingevuld. Probeer ze opnieuw te schrijven.',
     internalError: 'Er ging iets mis in de app. Een nieuwe poging controleert eerst de controller.',
   },
   rejectionReason: 'Reden van de controller',
@@ -147,7 +147,7 @@ export const apply: Translation<typeof english> = {
         'De controller kwam niet op tijd terug. Kijk de kabel en de led na en controleer opnieuw.',
       stopped: 'Je bent gestopt met wachten voordat de controller terug was.',
       passwordRejected:
-        'De controller antwoordt, maar weigerde het inloggen. Wacht even en controleer opnieuw.',
+        'De controller antwoordt, maar weigerde de inloggegevens. Wacht even en controleer opnieuw.',
       noLease:
         'De controller staat op DHCP, maar heeft nog geen adres. Kijk de DHCP-server na en controleer opnieuw.',
     },
@@ -156,7 +156,7 @@ export const apply: Translation<typeof english> = {
       'Ze zijn mogelijk al actief, of worden dat na een herstart van de controller. Je kunt dit ook later controleren, vanuit de geschiedenis.',
   },
   access: {
-    title: 'Waar de controller kan zijn',
+    title: 'Mogelijk bereikbaar via',
     firstHost: 'Probeer eerst',
     otherHost: 'Anders',
     dhcpAddress: 'Een adres via DHCP',

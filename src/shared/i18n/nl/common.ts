@@ -20,7 +20,7 @@ export const common: Translation<typeof english> = {
   logInAgain: 'Opnieuw inloggen',
   macAddress: 'MAC-adres',
   openPhoneSettings: 'Naar telefooninstellingen',
-  openSettingsFailed: 'De instellingen openen lukt niet. Open ze via het beginscherm.',
+  openSettingsFailed: 'Openen is mislukt. Ga via het beginscherm naar de telefooninstellingen.',
   search: 'Zoeken',
   clearSearch: 'Zoekopdracht wissen',
   positionSeparator: 'van',
@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   },
   discard: {
     title: 'Wijzigingen weggooien?',
-    message: 'Wat je hebt getypt, is niet opgeslagen.',
+    message: 'Wat je hebt ingevuld, is niet opgeslagen.',
     confirm: 'Weggooien',
     cancel: 'Verder bewerken',
   },

@@ -19,7 +19,7 @@ export const discovery: Translation<typeof english> = {
     disconnected: 'Scannen start na het aansluiten.',
     waitingForAddress: 'De telefoon heeft nog geen adres.',
     running: 'Scannen · %{probedCount} van %{totalCount} adressen',
-    idle: 'Wacht op nieuwe controllers',
+    idle: 'Blijft zoeken naar controllers',
     blocked: 'Scannen is geblokkeerd',
   },
   row: {
@@ -68,7 +68,7 @@ export const discovery: Translation<typeof english> = {
   },
   noMatch: {
     title: 'Geen resultaten',
-    message: 'Probeer een deel van de naam of de laatste vier tekens van de MAC.',
+    message: 'Probeer een deel van de naam of de laatste vier tekens van het MAC-adres.',
     showAll: 'Alle controllers tonen',
   },
   subnetTooLarge: {

@@ -37,7 +37,7 @@ export const editors: Translation<typeof english> = {
     remove: 'Niet gebruiken',
   },
   lease: {
-    title: 'Gekregen via DHCP',
+    title: 'Ontvangen via DHCP',
     footer: 'De DHCP-server bepaalt deze waarden. Kies Statisch om ze te wijzigen.',
     missing: 'De controller heeft nog geen DHCP-lease.',
   },
@@ -61,12 +61,12 @@ export const editors: Translation<typeof english> = {
   timeZonePicker: {
     search: 'Zoek stad of regio',
     phoneZone: 'Tijdzone van deze telefoon',
-    noMatchTitle: 'Geen tijdzone gevonden',
+    noMatchTitle: 'Geen resultaten',
     noMatchMessage: 'Probeer de Engelse naam van een grote stad in de buurt, zoals Brussels.',
     showAll: 'Alle tijdzones tonen',
   },
   passwordChecklist: {
-    hasValidLength: '%{minLength} tot %{maxLength} tekens',
+    hasValidLength: '%{minLength} t/m %{maxLength} tekens',
     hasLetter: 'Minstens één letter',
     hasDigit: 'Minstens één cijfer',
     isConfirmed: 'Twee keer hetzelfde ingevuld',
@@ -81,9 +81,9 @@ export const editors: Translation<typeof english> = {
     multicastAddress: 'Dit is een multicastadres. Geen apparaat kan het gebruiken.',
     networkAddress: 'Dit is het netwerkadres van het subnet. Geen apparaat kan het gebruiken.',
     broadcastAddress: 'Dit is een broadcastadres. Geen apparaat kan het gebruiken.',
-    invalidPrefix: 'Vul een prefix van 0 tot en met 32 in, of een masker zoals 255.255.255.0',
+    invalidPrefix: 'Vul een prefix van 0 t/m 32 in, of een masker zoals 255.255.255.0',
     nonContiguousMask: 'Dit is geen geldig subnetmasker. Een voorbeeld is 255.255.255.0',
-    invalidPort: 'Vul een poort van 1 tot en met 65535 in',
+    invalidPort: 'Vul een poort van 1 t/m 65535 in',
     hostOnly: 'Vul alleen de host in, zonder https://, poort of pad',
     containsSpace: 'Een naam mag geen spaties bevatten. Gebruik een streepje.',
     invalidCharacter:

@@ -9,7 +9,7 @@ export const guide: Translation<typeof english> = {
   saveFailed: 'Latchwire kan niets opslaan. Maak opslagruimte vrij en probeer het opnieuw.',
   power: {
     title: 'Zet de controller aan',
-    message: 'Wacht tot de led continu groen brandt. Dan kun je hem instellen.',
+    message: 'Wacht tot de led continu groen brandt. Daarna kun je de controller instellen.',
   },
   cable: {
     title: 'Sluit je telefoon aan',
@@ -19,7 +19,8 @@ export const guide: Translation<typeof english> = {
     tethering: 'Tethering',
     tetheringHint: 'Steek de kabel direct in de controller en zet ethernet-tethering aan.',
     direct: 'Directe kabel',
-    directHint: 'Steek de kabel direct in de controller. Een adres krijgen kan een minuut duren.',
+    directHint:
+      'Steek de kabel direct in de controller. Het kan een minuut duren voor je een adres hebt.',
   },
   find: {
     title: 'Laat de app zoeken',

@@ -12,8 +12,8 @@ export const history: Translation<typeof english> = {
       'Elke keer dat je instellingen toepast, legt Latchwire hier de controller en het resultaat vast.',
   },
   noMatch: {
-    title: 'Geen registratie gevonden',
-    message: 'Probeer een deel van de hostnaam, de profielnaam, het adres of de MAC.',
+    title: 'Geen resultaten',
+    message: 'Probeer een deel van de hostnaam, de profielnaam, het IP- of MAC-adres.',
     showAll: 'Alle registraties tonen',
   },
   statuses: { verified: 'Geverifieerd', notVerified: 'Niet geverifieerd', failed: 'Mislukt' },
@@ -58,13 +58,14 @@ export const history: Translation<typeof english> = {
       'Alle registraties worden van deze telefoon verwijderd en locatieprofielen houden die adressen niet meer bezet. Exporteer ze eerst als je ze nodig hebt.',
     failed: 'De geschiedenis is niet gewist. Probeer het opnieuw.',
   },
-  unresolvedLoss: 'Zonder registratie kan de app niet zeggen waar een controller kan zijn.',
+  unresolvedLoss:
+    'Zonder registratie weet de app niet meer op welk adres een controller kan zitten.',
   export: {
     action: 'Exporteren',
     title: 'Geschiedenis exporteren',
     message: 'Een CSV-bestand voor Excel, zonder wachtwoorden.',
     all: 'Alle registraties',
-    failed: 'Exporteren is mislukt. Je geschiedenis is intact, dus probeer het opnieuw.',
+    failed: 'Exporteren is mislukt. Er is niets verloren gegaan. Probeer het opnieuw.',
   },
   unresolved: {
     title: '%{name} is niet geverifieerd',
@@ -98,7 +99,7 @@ export const history: Translation<typeof english> = {
     address: 'Adres',
     mismatch: {
       title: 'Instellingen wijken af',
-      message: 'Niet zoals bedoeld op %{name}: %{fields}.',
+      message: 'Dit wijkt af op %{name}: %{fields}.',
       expected: 'Bedoeld',
       active: 'Actief',
       passwordInactive: 'De controller heeft nog een ander wachtwoord.',
@@ -119,7 +120,7 @@ export const history: Translation<typeof english> = {
     readFailed: {
       title: 'Uitlezen is mislukt',
       message:
-        'Op %{name} is niets veranderd en hij is nog niet geverifieerd. Controleer de kabel en probeer het opnieuw.',
+        'Op %{name} is niets aangepast en de wijziging is nog niet geverifieerd. Controleer de kabel en probeer het opnieuw.',
     },
     saveFailed: {
       title: 'Het resultaat is niet opgeslagen',

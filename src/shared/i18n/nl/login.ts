@@ -24,7 +24,7 @@ export const login: Translation<typeof english> = {
   firstContact: {
     title: 'Deze controller vertrouwen?',
     message:
-      'Dit is je eerste verbinding met %{name}. Je wachtwoord wordt pas verstuurd als je hem vertrouwt.',
+      'Dit is je eerste verbinding met %{name}. Je wachtwoord wordt pas verstuurd als je de controller vertrouwt.',
     trust: 'Vertrouwen',
   },
   keyChanged: {

@@ -43,7 +43,8 @@ export const overview: Translation<typeof english> = {
     wasSet: 'Klok is gelijkgezet',
     readFailed: {
       title: 'Klok uitlezen is mislukt',
-      message: 'De tijd van de controller klopt mogelijk niet. Zet hem voor de zekerheid gelijk.',
+      message:
+        'De tijd van de controller klopt mogelijk niet. Zet de klok voor de zekerheid gelijk.',
     },
     setFailed: {
       title: 'Klok gelijkzetten is mislukt',
@@ -62,17 +63,17 @@ export const overview: Translation<typeof english> = {
     message: 'De app logt uit na 3 minuten op de achtergrond.',
   },
   discard: {
-    action: 'Wijzigingen wissen',
-    title: { one: '1 wijziging wissen?', other: '%{count} wijzigingen wissen?' },
-    message: 'Hiermee wis je wat je hebt ingevuld. Op de controller verandert niets.',
-    confirm: 'Wissen',
+    action: 'Wijzigingen weggooien',
+    title: { one: '1 wijziging weggooien?', other: '%{count} wijzigingen weggooien?' },
+    message: 'Wat je hebt ingevuld, gaat verloren. Op de controller verandert niets.',
+    confirm: 'Weggooien',
   },
   disconnectWithEdits: {
     title: 'Verbreken zonder toe te passen?',
     message: {
-      one: '1 wijziging is nog niet toegepast en wordt gewist.',
-      other: '%{count} wijzigingen zijn nog niet toegepast en worden gewist.',
+      one: '1 wijziging is nog niet toegepast en gaat verloren.',
+      other: '%{count} wijzigingen zijn nog niet toegepast en gaan verloren.',
     },
-    confirm: 'Wissen en verbreken',
+    confirm: 'Weggooien en verbreken',
   },
 };

@@ -33,8 +33,8 @@ export const profiles: Translation<typeof english> = {
     exampleDoorName: 'Hal 2',
     hostnameHint: 'De deur ‘%{doorName}’ krijgt de hostnaam %{hostname}.',
     errorCount: {
-      one: 'Verbeter 1 veld om op te slaan.',
-      other: 'Verbeter %{count} velden om op te slaan.',
+      one: 'Corrigeer 1 veld om op te slaan.',
+      other: 'Corrigeer %{count} velden om op te slaan.',
     },
     saved: 'Profiel opgeslagen',
     notLinked:
@@ -66,7 +66,7 @@ export const profiles: Translation<typeof english> = {
     omitted: 'De andere instellingen kun je ook zonder vergrendeling opslaan.',
     savePrompt: 'Ontgrendel om het wachtwoord van ‘%{name}’ op te slaan',
     unlockPrompt: 'Ontgrendel het wachtwoord van ‘%{name}’',
-    controllerCount: 'Controllers die het hebben',
+    controllerCount: 'Controllers met dit wachtwoord',
     inUse: {
       title: {
         one: '1 controller heeft het wachtwoord van dit profiel',
@@ -112,25 +112,24 @@ export const profiles: Translation<typeof english> = {
       notProbed:
         'De telefoon kan dit adres hiervandaan niet controleren. Zorg dat geen ander apparaat het heeft.',
       reserved: 'Dit adres is al bekend van een andere controller of een ander apparaat.',
-      outsideRange:
-        'Dit valt buiten de reeks van het profiel, %{firstAddress} tot en met %{lastAddress}.',
+      outsideRange: 'Dit valt buiten de reeks van het profiel, %{firstAddress} t/m %{lastAddress}.',
     },
     rangeFull: {
       title: 'De adresreeks is vol',
       message:
-        'Van %{firstAddress} tot en met %{lastAddress} is geen adres vrij. Typ er een of maak de reeks van het profiel groter.',
+        'Van %{firstAddress} t/m %{lastAddress} is geen adres vrij. Typ er een of maak de reeks van het profiel groter.',
     },
     setClock: 'Klok gelijkzetten',
     clockUnknown: 'De klok is niet uitgelezen',
-    submit: 'Verder naar controle',
+    submit: 'Wijzigingen nakijken',
     submitWithoutPassword: 'Wachtwoord overslaan',
     failures: {
       canceled:
-        'Er is niets gewijzigd. Ga opnieuw verder om te ontgrendelen, of sla het nieuwe wachtwoord over.',
+        'Er is niets gewijzigd. Probeer opnieuw te ontgrendelen of sla het nieuwe wachtwoord over.',
       noScreenLock:
-        'Stel die in om het wachtwoord van dit profiel te ontgrendelen, of sla het nieuwe wachtwoord over.',
+        'Stel er een in om het wachtwoord van dit profiel te ontgrendelen, of sla het nieuwe wachtwoord over.',
       invalidated:
-        'De vergrendeling van je telefoon is gewijzigd. Voer het wachtwoord opnieuw in of sla het over.',
+        'De vergrendeling van je telefoon is gewijzigd. Vul het wachtwoord opnieuw in of sla het over.',
       unreadable: 'Er is niets gewijzigd. Probeer het opnieuw of sla het nieuwe wachtwoord over.',
       clockNotSet:
         'Controleer de verbinding en probeer het opnieuw, of haal het vinkje weg om toch verder te gaan.',

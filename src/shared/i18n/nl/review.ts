@@ -19,10 +19,10 @@ export const review: Translation<typeof english> = {
   returned: {
     conflictTitle: 'Intussen gewijzigd op de controller',
     conflictMessage:
-      '%{fields}. Deze poging heeft niets geschreven. Kijk je wijzigingen na en pas ze opnieuw toe.',
+      '%{fields}. Bij deze poging is niets geschreven. Kijk je wijzigingen na en pas ze opnieuw toe.',
     newIssueTitle: 'Kijk je wijzigingen opnieuw na',
     newIssueMessage:
-      'De laatste controle vond een nieuwe fout of waarschuwing. Deze poging heeft niets geschreven.',
+      'De laatste controle vond een nieuwe fout of waarschuwing. Bij deze poging is niets geschreven.',
   },
   confirmWarnings: {
     title: {

@@ -17,7 +17,7 @@ export const settings: Translation<typeof english> = {
   },
   defaultPassword: {
     title: 'Standaard\u00ADwachtwoord',
-    status: { none: 'Geen', stored: 'Opgeslagen', invalidated: 'Opnieuw invoeren' },
+    status: { none: 'Geen', stored: 'Opgeslagen', invalidated: 'Opnieuw invullen' },
     none: {
       title: 'Nog geen wachtwoord',
       message:
@@ -35,10 +35,10 @@ export const settings: Translation<typeof english> = {
         'Latchwire bewaart en ontgrendelt een wachtwoord alleen op een telefoon met een toegangscode, vingerafdruk of gezichtsherkenning.',
     },
     invalidated: {
-      title: 'Het wachtwoord is vervallen',
+      title: 'Opgeslagen wachtwoord is gewist',
       message:
-        'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Op je controllers is niets veranderd.',
-      action: 'Opnieuw invoeren',
+        'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Op je controllers is niets gewijzigd.',
+      action: 'Opnieuw invullen',
     },
     username: 'Gebruikers\u00ADnaam',
     password: 'Wachtwoord',
@@ -55,10 +55,10 @@ export const settings: Translation<typeof english> = {
     saved: 'Opgeslagen',
     notSaved: 'Niet opgeslagen',
     saveErrors: {
-      canceled: 'Het ontgrendelen is geannuleerd, dus er is niets gewijzigd. Sla opnieuw op.',
+      canceled: 'Het ontgrendelen is geannuleerd, dus er is niets gewijzigd. Probeer het opnieuw.',
       noScreenLock:
         'Deze telefoon heeft geen schermvergrendeling. Stel die in bij de telefooninstellingen en sla opnieuw op.',
-      failed: 'Je telefoon kon het niet bewaren, dus er is niets gewijzigd. Sla opnieuw op.',
+      failed: 'Je telefoon kon het niet bewaren, dus er is niets gewijzigd. Probeer het opnieuw.',
     },
     deleteTitle: 'Standaard\u00ADwachtwoord verwijderen?',
     deleteMessage:
