@@ -7,10 +7,10 @@ import { getFieldLabel, getIssueMessage } from '@features/editors/fieldText';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { playHaptic } from '@shared/theme/haptics';
 import { Button } from '@shared/ui/Button';
+import { FieldMessage } from '@shared/ui/field/FieldMessage';
 import { ListSection } from '@shared/ui/list/ListSection';
 import { Row } from '@shared/ui/list/Row';
 import { ConfirmSheet } from '@shared/ui/sheet/ConfirmSheet';
-import { Text } from '@shared/ui/Text';
 import { startApplyAtom } from '@state/apply';
 import { connectionAtom, isSessionInterruptedAtom } from '@state/session';
 
@@ -42,11 +42,14 @@ export function ApplyButton({
   return (
     <>
       {isBlocked && (
-        <Text variant="caption" color="danger" align="center">
-          {isInterrupted
-            ? t('review.blockedByConnection')
-            : t('review.blockedByErrors', { count: errors.length })}
-        </Text>
+        <FieldMessage
+          tone="danger"
+          message={
+            isInterrupted
+              ? t('review.blockedByConnection')
+              : t('review.blockedByErrors', { count: errors.length })
+          }
+        />
       )}
       <Button
         label={t('review.apply')}

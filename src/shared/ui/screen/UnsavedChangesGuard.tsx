@@ -17,6 +17,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       <ConfirmSheet
         isOpen
         tone="danger"
+        icon="trash-outline"
         title={t('common.discard.title')}
         message={t('common.discard.message')}
         confirmLabel={t('common.discard.confirm')}
