@@ -13,6 +13,7 @@ import { mergeProfileDraftAtom } from '@state/configDraft';
 import { servicesAtom } from '@state/services';
 
 import { doorInputsAtom } from './doorAtoms';
+import { needsClockSync } from './needsClockSync';
 
 export type DoorFailure =
   Exclude<ReadPasswordResult['status'], 'unlocked'> | 'unreadable' | 'clockNotSet';
