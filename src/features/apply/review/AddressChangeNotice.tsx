@@ -7,8 +7,10 @@ import { Banner } from '@shared/ui/Banner';
 export function AddressChangeNotice(change: ConfigChange): ReactNode {
   const { t } = useTranslation();
   const host = getNewHost(change);
+  const canReconnect =
+    change.previousConfig.security.sshEnabled || change.targetConfig.security.sshEnabled;
 
-  if (host === null && !isSwitchToDhcp(change)) {
+  if (!canReconnect || (host === null && !isSwitchToDhcp(change))) {
     return null;
   }
   return (

@@ -139,3 +139,13 @@ it('says that nothing is left after the last edit is undone', async () => {
 
   expect(screen.getByText('Nothing to apply')).toBeOnTheScreen();
 });
+
+it('promises no reconnect while SSH is off', async () => {
+  const config = createConfig({ security: { sshEnabled: false } });
+  const services = await launchFakeServices({ controllers: [createFakeController({ config })] });
+  await renderOverview(services, DRAFTS.address);
+
+  await pressButtons('Review & apply');
+
+  expect(screen.queryByText(/reconnects at/)).toBeNull();
+});
