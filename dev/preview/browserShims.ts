@@ -45,3 +45,34 @@ window.addEventListener('keyup', ({ key }) => {
     backListeners.some((listener) => listener());
   }
 });
+
+// A phone also calls onLayout for a view that only moved, and FlatList's row offsets depend on it.
+window.ResizeObserver = class extends ResizeObserver {
+  private readonly heightsByTarget = new WeakMap<Element, number>();
+
+  constructor(callback: ResizeObserverCallback) {
+    super((entries, observer) => {
+      callback(entries, observer);
+      this.reportMovedSiblings(entries);
+    });
+  }
+
+  private reportMovedSiblings(entries: ResizeObserverEntry[]): void {
+    const siblings = new Set<Element>();
+    for (const { target, contentRect } of entries) {
+      if ((this.heightsByTarget.get(target) ?? contentRect.height) !== contentRect.height) {
+        for (let next = target.nextElementSibling; next; next = next.nextElementSibling) {
+          siblings.add(next);
+        }
+      }
+      this.heightsByTarget.set(target, contentRect.height);
+    }
+    for (const sibling of [...siblings].filter((element) => this.heightsByTarget.has(element))) {
+      // A new observation always reports its target once.
+      requestAnimationFrame(() => {
+        this.unobserve(sibling);
+        this.observe(sibling);
+      });
+    }
+  }
+};
