@@ -80,27 +80,23 @@ function SheetContent({
   onDismiss,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const isForm = submitButton !== undefined;
 
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.group}>
-        <View style={styles.titleLine}>
-          <Text
-            role="heading"
-            variant="title"
-            color={tone === 'danger' ? 'danger' : 'text'}
-            style={styles.title}
-          >
+      <View style={[styles.header, isForm && styles.formHeader]}>
+        <View style={styles.headerText}>
+          <Text role="heading" variant="title" color={tone === 'danger' ? 'danger' : 'text'}>
             {title}
           </Text>
-          {submitButton !== undefined && (
-            <View style={styles.closeButton}>
-              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-            </View>
-          )}
+          {message !== undefined && <Text color="supportingText">{message}</Text>}
         </View>
-        {message !== undefined && <Text color="supportingText">{message}</Text>}
+        {isForm && (
+          <View style={styles.closeButton}>
+            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+        )}
       </View>
       {children}
       {footer !== undefined && <View style={styles.group}>{footer}</View>}
@@ -110,8 +106,9 @@ function SheetContent({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start' },
-  title: { flex: 1 },
-  // The touch target extends into the sheet's padding.
-  closeButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  headerText: { flex: 1, gap: SPACING.sm },
+  // The close button's touch target extends into the sheet's padding.
+  formHeader: { marginRight: -SPACING.md },
+  closeButton: { marginVertical: -10 },
 });
