@@ -25,7 +25,7 @@ export const editors: Translation<typeof english> = {
   subnetMask: 'Subnetmasker',
   hints: {
     hostname: 'Onder deze naam staat de controller in de lijst.',
-    serverHost: 'De hostnaam of het IP-adres van de toegangscontroleserver.',
+    serverHost: 'De hostnaam of het IP-adres van de toegangs\u00ADcontrole\u00ADserver.',
     useTls: 'Versleutelt de verbinding met de server',
     sshEnabled: 'Nodig om met deze app te verbinden',
     newPassword: 'Laat leeg om het huidige wachtwoord te houden.',

@@ -27,7 +27,7 @@ export const review: Translation<typeof english> = {
   confirmWarnings: {
     title: {
       one: 'Toepassen ondanks deze waarschuwing?',
-      other: 'Toepassen ondanks %{count} waarschuwingen?',
+      other: 'Toepassen ondanks %{count} waarschu\u00ADwingen?',
     },
     confirm: 'Toch toepassen',
   },

@@ -6,6 +6,7 @@ import { Input, type InputProps } from './Input';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -23,7 +24,7 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
   hint?: string;
   /** Marks the field as changed and adds an undo button. */
   change?: FieldChange;
-  /** A short derived value inside the field, such as the subnet mask of a prefix. */
+  /** A short derived value, such as a prefix's subnet mask. Large text moves it under the field. */
   trailingText?: string;
   /** An `IconButton` inside the field. */
   trailing?: ReactNode;
@@ -43,6 +44,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -77,13 +79,8 @@ export function TextField({
           style={[styles.input, inputProps.readOnly && styles.readOnlyInput]}
           {...inputProps}
         />
-        {trailingText !== undefined && (
-          <Text
-            variant="monoCaption"
-            color="captionText"
-            maxFontSizeMultiplier={1.2}
-            style={styles.trailingText}
-          >
+        {trailingText !== undefined && !hasLargeText && (
+          <Text variant="monoCaption" color="captionText" style={styles.trailingText}>
             {trailingText}
           </Text>
         )}
@@ -98,6 +95,7 @@ export function TextField({
       </View>
       <FieldMessage tone="danger" message={error} />
       <FieldMessage tone="warning" message={warning} />
+      {hasLargeText && <FieldMessage message={trailingText} />}
       <PreviousValue value={change?.previousValue} />
       <FieldMessage message={hint} />
     </View>
