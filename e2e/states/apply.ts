@@ -162,6 +162,19 @@ export const states: ScreenState[] = [
     },
   })),
   {
+    name: 'failed-disable-ssh',
+    async open(app) {
+      await applySshOff(app, [{ kind: 'ignoredField', field: 'security.sshEnabled' }]);
+      await app.page.waitForFunction(() => window.preview.site.getPendingFaults().length === 0);
+      await app.control(({ site }) =>
+        site.getControllers()[0].changeConfig(({ server }) => (server.port = 9000)),
+      );
+      await app
+        .getHeading(app.t('apply.steps.disableSsh.failedTitle'))
+        .waitFor({ timeout: FAILURE_TIMEOUT_MS });
+    },
+  },
+  {
     name: 'failed-may-apply-at-restart',
     async open(app) {
       await applyServerChange(app, [
