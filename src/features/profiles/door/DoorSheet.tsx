@@ -54,7 +54,18 @@ export function DoorSheet({ request, clock, onSelectProfile, onClose }: DoorShee
 
   if (isChoosingProfile) {
     return (
-      <Sheet isOpen title={t('profiles.title')} onDismiss={onClose}>
+      <Sheet
+        isOpen
+        title={t('profiles.title')}
+        onDismiss={onClose}
+        footer={
+          <Button
+            variant="text"
+            label={t('common.back')}
+            onPress={() => setIsChoosingProfile(false)}
+          />
+        }
+      >
         <ProfileChoices
           selectedProfileId={profile.id}
           onSelect={(profileId) => {
