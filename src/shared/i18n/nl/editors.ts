@@ -27,7 +27,7 @@ export const editors: Translation<typeof english> = {
     hostname: 'Onder deze naam staat de controller in de lijst.',
     serverHost: 'De hostnaam of het IP-adres van de toegangs\u00ADcontrole\u00ADserver.',
     useTls: 'Versleutelt de verbinding met de server',
-    sshEnabled: 'Nodig om met deze app te verbinden',
+    sshEnabled: 'Nodig voor deze app',
     newPassword: 'Laat leeg om het huidige wachtwoord te houden.',
   },
   profilePassword: {

@@ -13,14 +13,13 @@ export const guide: Translation<typeof english> = {
   },
   cable: {
     title: 'Sluit je telefoon aan',
-    message: 'Gebruik de USB-C-ethernetadapter en een netwerkkabel. Dat kan op twee manieren.',
+    message: 'Gebruik de USB-C-ethernetadapter op een van deze twee manieren.',
     siteNetwork: 'Netwerk op locatie',
     siteNetworkHint: 'Gebruik een poort in hetzelfde netwerk als de controller.',
     tethering: 'Tethering',
     tetheringHint: 'Steek de kabel direct in de controller en zet ethernet-tethering aan.',
     direct: 'Directe kabel',
-    directHint:
-      'Steek de kabel direct in de controller. Het kan een minuut duren voor je een adres hebt.',
+    directHint: 'Steek de kabel in de controller en wacht ongeveer een minuut op een adres.',
   },
   find: {
     title: 'Laat de app zoeken',
