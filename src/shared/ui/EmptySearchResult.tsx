@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { IconTile } from './IconTile';
+import { StatusIcon } from './StatusIcon';
 import { useAnnouncement } from './useAnnouncement';
 import { SPACING } from '../theme/tokens';
 
@@ -24,7 +24,11 @@ export function EmptySearchResult({
 
   return (
     <View style={styles.container}>
-      <EmptyState graphic={<IconTile icon="search" />} title={title} message={message}>
+      <EmptyState
+        graphic={<StatusIcon icon="search" tone="accent" size="compact" />}
+        title={title}
+        message={message}
+      >
         <Button variant="text" label={showAllLabel} onPress={onShowAll} />
       </EmptyState>
     </View>
