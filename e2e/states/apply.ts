@@ -9,6 +9,7 @@ import {
   editSection,
   injectFault,
   launchIntoOverview,
+  openEditor,
   openReview,
   startApply,
   turnSshOff,
@@ -85,6 +86,17 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchIntoOverview(app, SLOW_RESTART);
       await applyAddressChange(app);
+    },
+  },
+  {
+    name: 'running-reconnect-dhcp',
+    async open(app) {
+      await launchIntoOverview(app, SLOW_RESTART);
+      await openEditor(app, 'network');
+      await app.getText(app.t('editors.modes.dhcp')).click();
+      await app.pressButton(app.t('common.done'));
+      await startApply(app, { hasWarnings: true });
+      await app.getText(app.t('apply.searchingByMac')).waitFor();
     },
   },
   {

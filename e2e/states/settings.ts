@@ -154,6 +154,14 @@ export const states: ScreenState[] = [
   },
   { name: 'trusted-list', open: openTrustedList },
   {
+    name: 'trusted-no-match',
+    async open(app) {
+      await openTrustedList(app);
+      await app.getField(app.t('discovery.search')).fill('kitchen');
+      await app.getHeading(app.t('discovery.noMatch.title')).waitFor();
+    },
+  },
+  {
     name: 'trusted-swipe',
     async open(app) {
       await openTrustedList(app);
