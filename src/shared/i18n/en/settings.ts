@@ -32,7 +32,7 @@ export const settings = {
     invalidated: {
       title: 'The stored password was erased',
       message:
-        'Your phone erased it because its fingerprints, face unlock or screen lock changed. Your controllers are not affected.',
+        'Your phone’s fingerprints, face unlock or screen lock changed. Your controllers are not affected. Enter the password again.',
       action: 'Enter password again',
     },
     username: 'Username',

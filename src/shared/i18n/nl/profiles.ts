@@ -66,7 +66,7 @@ export const profiles: Translation<typeof english> = {
     omitted: 'De andere instellingen kun je ook zonder vergrendeling opslaan.',
     savePrompt: 'Ontgrendel om het wachtwoord van ‘%{name}’ op te slaan',
     unlockPrompt: 'Ontgrendel het wachtwoord van ‘%{name}’',
-    controllerCount: 'Controllers met dit wachtwoord',
+    controllerCount: 'Aantal controllers',
     inUse: {
       title: {
         one: '1 controller heeft het wachtwoord van dit profiel',

@@ -37,7 +37,7 @@ export const settings: Translation<typeof english> = {
     invalidated: {
       title: 'Opgeslagen wachtwoord is gewist',
       message:
-        'Je telefoon heeft het gewist omdat de vingerafdrukken, gezichtsherkenning of schermvergrendeling zijn gewijzigd. Op je controllers is niets gewijzigd.',
+        'De vingerafdrukken, gezichtsherkenning of vergrendeling van je telefoon zijn aangepast. Op je controllers is niets gewijzigd. Vul het wachtwoord opnieuw in.',
       action: 'Opnieuw invullen',
     },
     username: 'Gebruikers\u00ADnaam',
