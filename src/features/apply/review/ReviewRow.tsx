@@ -66,7 +66,7 @@ export function ReviewRow({ item }: { item: ReviewItem }): ReactNode {
 const styles = StyleSheet.create({
   values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   oldValue: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
   // Cancels the message's own padding, which aligns it with a field and not with a row.
   issue: { marginTop: 6, marginHorizontal: -SPACING.xs },
 });
