@@ -238,6 +238,15 @@ describe('with a profile', () => {
     expect(screen.getByRole('heading', { name: 'Use “Warehouse”' })).toBeOnTheScreen();
   });
 
+  it('returns from the profile choice to the typed door name', async () => {
+    await storeProfile(WAREHOUSE, null);
+    await openSheet();
+
+    await pressButtons('Choose another profile', 'Back');
+
+    expect(screen.getByLabelText('Door name')).toHaveDisplayValue('Lobby');
+  });
+
   it('drops the password of the first profile when another is used', async () => {
     await storeProfile(WAREHOUSE, null);
     await openSheet();
