@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createSimulatedPhone, type SimulatedPhone } from '@dev/simulator/simulatedPhone';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { launchFakeServices } from '@test/fakes/launchFakeServices';
+import { createConfig } from '@test/fixtures/createConfig';
 import { createDoorRecords, toHistoryEntries } from '@test/fixtures/history';
 import { openRoute, renderApp } from '@test/screens/renderApp';
 import { pressButtons, typeText } from '@test/screens/userActions';
@@ -96,6 +97,17 @@ describe('a record', () => {
 
     expect(screen.getByText(/needs no check/)).toBeOnTheScreen();
     expect(screen.queryByText('Check now')).not.toBeOnTheScreen();
+  });
+
+  it('shows no server for a controller without a server host', async () => {
+    await renderHistory([
+      { ...FIRST_RECORD, targetConfig: createConfig({ server: { host: '' } }) },
+    ]);
+
+    await openRoute(`/history/${FIRST_RECORD.id}`);
+
+    expect(screen.getByText('New address')).toBeOnTheScreen();
+    expect(screen.queryByText('Server')).toBeNull();
   });
 
   it('redirects to the list if its id is unknown', async () => {

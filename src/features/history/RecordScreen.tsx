@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 
-import { formatEndpoint } from '@controller/network/endpoint';
 import { formatMac } from '@controller/network/mac';
+import { ServerRow } from '@features/editors/ServerRow';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { goBack } from '@shared/goBack';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -65,12 +65,7 @@ function RecordDetails({ record, isUnresolved }: RecordDetailsProps): ReactNode 
       <RecordStatusBanner record={record} isUnresolved={isUnresolved} />
       <ListSection title={t('history.record.change')}>
         <AddressRows record={record} />
-        <ValueRow
-          isMono
-          isCopyable
-          title={t('history.columns.server')}
-          value={formatEndpoint(server)}
-        />
+        <ServerRow server={server} />
         {record.hasNewPassword && (
           <ValueRow title={t('history.record.password')} value={t('history.record.newPassword')} />
         )}

@@ -2,8 +2,8 @@ import { Redirect, router, useNavigation } from 'expo-router';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { formatEndpoint } from '@controller/network/endpoint';
 import { formatControllerAddress, formatFieldLabels } from '@features/editors/fieldText';
+import { ServerRow } from '@features/editors/ServerRow';
 import type { HistoryRecord } from '@services/history/historyRecord';
 import { useTranslation } from '@shared/i18n/useTranslation';
 import { EmptyState } from '@shared/ui/EmptyState';
@@ -104,12 +104,7 @@ function CheckResult({ record }: { record: HistoryRecord }): ReactNode {
             title={t('history.check.address')}
             value={formatControllerAddress(t, state.activeConfig.network)}
           />
-          <ValueRow
-            isMono
-            isCopyable
-            title={t('history.columns.server')}
-            value={formatEndpoint(state.activeConfig.server)}
-          />
+          <ServerRow server={state.activeConfig.server} />
         </ListSection>
       )}
     </Screen>
