@@ -17,11 +17,11 @@ export async function launchIntoOverview(app: AppDriver, site: SiteOptions = {})
 }
 
 export async function injectFault(app: AppDriver, fault: Fault) {
-  await app.control(({ site }, injectedFault) => site.injectFault(injectedFault), fault);
+  await app.runInPage(({ site }, injectedFault) => site.injectFault(injectedFault), fault);
 }
 
 export async function unplugCable(app: AppDriver) {
-  await app.control(({ site }) => site.unplugCable());
+  await app.runInPage(({ site }) => site.unplugCable());
   await app.getText(app.t('overview.lost.title')).waitFor();
 }
 

@@ -12,7 +12,7 @@ export async function launchWithHistory(
   await app.launch({
     ...options,
     beforeStart: () =>
-      app.control(
+      app.runInPage(
         ({ phone }, entries) => entries.forEach(([key, text]) => phone.storedValues.set(key, text)),
         toHistoryEntries(records),
       ),

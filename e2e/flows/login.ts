@@ -34,7 +34,7 @@ export async function logIn(app: AppDriver, controllerName = FRONT_ENTRANCE.name
 
 /** Requires a started app. */
 export async function storeDefaultPassword(app: AppDriver, password = TEST_LOGIN.password) {
-  await app.control(
+  await app.runInPage(
     ({ services }, credential) => services.defaultCredential.saveCredential(credential, ''),
     { ...TEST_LOGIN, password },
   );

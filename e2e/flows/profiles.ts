@@ -10,7 +10,7 @@ export async function storeProfile(
   settings: ProfileSettings = createProfileSettings(),
   newPassword: string | null = SITE_PROFILE_PASSWORD,
 ) {
-  await app.control(({ services }, changes) => services.profiles.saveProfile(changes, ''), {
+  await app.runInPage(({ services }, changes) => services.profiles.saveProfile(changes, ''), {
     profileId: null,
     settings,
     newPassword,

@@ -10,7 +10,7 @@ interface LaunchOptions {
   site?: SiteOptions;
   /** Defaults to a phone on which the setup guide has been seen. */
   preferences?: Partial<Preferences>;
-  /** Runs before the app starts. Use `control` in it to seed storage or arrange the site. */
+  /** Runs before the app starts. Use `runInPage` in it to seed storage or arrange the site. */
   beforeStart?: () => Promise<unknown>;
 }
 
@@ -41,7 +41,7 @@ export class AppDriver {
 
     await this.page.addInitScript((options) => (window.testSiteOptions = options), site);
     await this.page.goto(path);
-    await this.control(({ phone }, entry) => void phone.storedValues.set(entry.key, entry.text), {
+    await this.runInPage(({ phone }, entry) => void phone.storedValues.set(entry.key, entry.text), {
       key,
       text,
     });
@@ -56,7 +56,7 @@ export class AppDriver {
   }
 
   /** Runs `action` in the page. It cannot close over variables: pass them as `argument`. */
-  async control<Result, Argument = undefined>(
+  async runInPage<Result, Argument = undefined>(
     action: (preview: Preview, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,
   ): Promise<Result> {

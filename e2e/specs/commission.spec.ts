@@ -23,7 +23,7 @@ test('commissions a controller, from Discovery to its new address', async ({ app
 
   await expect(app.getText('10.20.4.60/24')).toBeVisible();
   await expect(app.getText('Connected')).toBeVisible();
-  const controller = await app.control(({ site }) => {
+  const controller = await app.runInPage(({ site }) => {
     const { address, clockOffsetMs } = site.getController('front-entrance');
     return { ip: address?.ip, driftMs: Math.abs(clockOffsetMs) };
   });
@@ -40,6 +40,6 @@ test('"Next controller" closes the connection and returns to Discovery', async (
 
   await expect(app.getHeading('Controllers')).toBeVisible();
   await expect
-    .poll(() => app.control(({ site }) => site.countOpenResources().sshConnectionCount))
+    .poll(() => app.runInPage(({ site }) => site.countOpenResources().sshConnectionCount))
     .toBe(0);
 });

@@ -46,7 +46,7 @@ test.describe('a wide window', () => {
 
     await app.pressButton('Cable out');
 
-    const link = await app.control(({ services }) => services.wiredNetwork.getLink());
+    const link = await app.runInPage(({ services }) => services.wiredNetwork.getLink());
     expect(link).toEqual({ status: 'disconnected' });
   });
 });

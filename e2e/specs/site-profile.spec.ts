@@ -57,7 +57,7 @@ test('commissions 40 factory controllers from one profile', async ({ app }) => {
   }
 
   await test.step('each controller has its own address and hostname', async () => {
-    const doors = await app.control(
+    const doors = await app.runInPage(
       ({ site }, macs) =>
         macs.map((mac) => {
           const { activeConfig, address, password, clockOffsetMs } = site.getController(mac);

@@ -4,7 +4,7 @@ import type { ScreenState } from '../harness/stateCatalog';
 async function openUnreadableData(app: AppDriver) {
   await app.launch({
     beforeStart: () =>
-      app.control(({ phone }) => {
+      app.runInPage(({ phone }) => {
         phone.storedValues.set('trustedHost.024C5710A13F', '{');
         phone.storedValues.set('defaultCredential', '{');
       }),
@@ -27,7 +27,7 @@ export const states: ScreenState[] = [
       await app.launch({
         path: '/guide',
         beforeStart: () =>
-          app.control(({ services }) => {
+          app.runInPage(({ services }) => {
             Object.defineProperty(services.wiredNetwork, 'supportsTethering', {
               get() {
                 throw new Error('injected render failure');

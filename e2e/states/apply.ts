@@ -123,7 +123,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchIntoOverview(app, SLOW_RESTART);
       await applyAddressChange(app);
-      await app.control(
+      await app.runInPage(
         ({ site }) =>
           void site.addController({ name: 'side-door', mac: '024C5710F001', ip: '10.20.4.60' }),
       );
@@ -151,7 +151,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchIntoOverview(app, { restartDelayMs: 4000 });
       await applyAddressChange(app);
-      await app.control(({ phone }) => phone.failNextOperation('storageWrite'));
+      await app.runInPage(({ phone }) => phone.failNextOperation('storageWrite'));
       await app.getText(app.t('apply.recordUpdateFailed.title')).waitFor();
     },
   },
@@ -178,7 +178,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await applySshOff(app, [{ kind: 'ignoredField', field: 'security.sshEnabled' }]);
       await app.page.waitForFunction(() => window.preview.site.getPendingFaults().length === 0);
-      await app.control(({ site }) =>
+      await app.runInPage(({ site }) =>
         site.getControllers()[0].changeConfig(({ server }) => (server.port = 9000)),
       );
       await app

@@ -18,7 +18,7 @@ async function openEmptySheet(app: AppDriver) {
 
 async function openFailure(app: AppDriver, failure: keyof typeof ADDRESS_BY_FAILURE) {
   await app.launch();
-  await app.control(
+  await app.runInPage(
     ({ site }, ip) => void site.addOrdinaryHost({ kind: 'sshServer', ip }),
     ADDRESS_BY_FAILURE.notController,
   );
@@ -49,7 +49,7 @@ export const states: ScreenState[] = [
     name: 'probing',
     async open(app) {
       await app.launch();
-      await app.control(({ services }) => {
+      await app.runInPage(({ services }) => {
         services.discovery.probeEndpoint = () => new Promise(() => undefined);
       });
       await connectByAddress(app, FRONT_ENTRANCE.ip);

@@ -78,7 +78,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await app.launch({
         site: { sitePrefix: 16 },
-        beforeStart: () => app.control(({ site }) => void site.addFactoryControllers(1024)),
+        beforeStart: () => app.runInPage(({ site }) => void site.addFactoryControllers(1024)),
       });
       await app.getText(app.t('discovery.listFull.title')).waitFor();
     },
@@ -89,7 +89,7 @@ export const states: ScreenState[] = [
       await app.page.clock.install();
       await app.launch({ site: { controllers: [FRONT_ENTRANCE, STAIRWELL_B] } });
       await app.getText(STAIRWELL_B.name).waitFor();
-      await app.control(({ site }, mac) => site.getController(mac).powerOff(), STAIRWELL_B.mac);
+      await app.runInPage(({ site }, mac) => site.getController(mac).powerOff(), STAIRWELL_B.mac);
       await app.page.clock.fastForward(40_000);
       await app
         .getText(new RegExp(app.t('discovery.row.notSeenFor', { duration: '.+' })))

@@ -25,13 +25,13 @@ async function launchIntoSheet(app: AppDriver, settings = createProfileSettings(
 function createFailureState(
   name: string,
   failure: DoorFailure,
-  arrangeFailure: Parameters<AppDriver['control']>[0],
+  arrangeFailure: Parameters<AppDriver['runInPage']>[0],
 ): ScreenState {
   return {
     name,
     async open(app) {
       await launchWithProfile(app);
-      await app.control(arrangeFailure);
+      await app.runInPage(arrangeFailure);
       await submitDoorName(app, 'Lobby east');
       await app.getText(app.t(`profiles.door.failures.${failure}`)).waitFor();
     },
@@ -44,7 +44,7 @@ export const states: ScreenState[] = [
     name: 'searching',
     async open(app) {
       await launchWithProfile(app);
-      await app.control(({ services }) => {
+      await app.runInPage(({ services }) => {
         services.discovery.probeEndpoint = () => new Promise(() => undefined);
       });
       await openDoorSheet(app);

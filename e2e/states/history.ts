@@ -75,14 +75,14 @@ function createCheckState(
   {
     record,
     arrange,
-  }: { record?: Partial<HistoryRecord>; arrange?: Parameters<AppDriver['control']>[0] } = {},
+  }: { record?: Partial<HistoryRecord>; arrange?: Parameters<AppDriver['runInPage']>[0] } = {},
 ): ScreenState {
   return {
     name: `check-${name}`,
     async open(app) {
       await launchWithHistory(app, [{ ...INTERRUPTED_RECORD, ...record }], { site: MOVED_SITE });
       if (arrange) {
-        await app.control(arrange);
+        await app.runInPage(arrange);
       }
       await checkUnverifiedRun(app);
       await app.getHeading(app.t(`history.check.${status}.title`)).waitFor();
@@ -138,7 +138,7 @@ export const states: ScreenState[] = [
     name: 'export-failed',
     async open(app) {
       await openList(app, createDoorRecords(40));
-      await app.control(({ phone }) => phone.failNextOperation('share'));
+      await app.runInPage(({ phone }) => phone.failNextOperation('share'));
       await app.pressButton(app.t('history.export.action'));
       await app.getText(app.t('history.export.failed')).waitFor();
     },

@@ -37,7 +37,7 @@ async function openWrongPassword(app: AppDriver) {
 
 async function openChangedKey(app: AppDriver) {
   await openWrongPassword(app);
-  await app.control(({ site }) => site.getController('front-entrance').regenerateHostKey());
+  await app.runInPage(({ site }) => site.getController('front-entrance').regenerateHostKey());
   await submitLogin(app);
   await app.getHeading(app.t('login.keyChanged.title')).waitFor();
 }
@@ -75,7 +75,7 @@ function createFailureState([failure, injectFault]: [string, InjectFault]): Scre
     async open(app) {
       await launchWithStoredPassword(app);
       await openLogin(app);
-      await app.control(injectFault);
+      await app.runInPage(injectFault);
       await submitStoredPassword(app);
       if (failure in FAULTS_AFTER_TRUST) {
         await trustController(app);
@@ -107,7 +107,7 @@ export const states: ScreenState[] = [
     async open(app) {
       const settings = createProfileSettings();
       await launchWithStoredPassword(app);
-      await app.control(
+      await app.runInPage(
         async ({ services: { profiles } }, changes) => {
           await profiles.saveProfile(changes, '');
           profiles.findPasswordProfile = () => profiles.getSnapshot()[0];
@@ -122,7 +122,7 @@ export const states: ScreenState[] = [
     name: 'connecting',
     async open(app) {
       await openEmptyForm(app);
-      await app.control(({ services }) => {
+      await app.runInPage(({ services }) => {
         services.controllerLink.readHostKey = () => new Promise(() => undefined);
       });
       await submitLogin(app);

@@ -124,7 +124,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchIntoOverview(app);
       await unplugCable(app);
-      await app.control(({ site }) => {
+      await app.runInPage(({ site }) => {
         site.getControllers()[0].regenerateHostKey();
         site.plugIntoSite();
       });

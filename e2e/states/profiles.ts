@@ -18,7 +18,7 @@ async function storeProfileRuns(app: AppDriver) {
   const runs = createFactoryControllers(3).map(({ mac }) =>
     createRunStart({ identity: { ...createRunStart().identity, mac }, hasNewPassword: true }),
   );
-  await app.control(async ({ services: { profiles, history } }, runStarts) => {
+  await app.runInPage(async ({ services: { profiles, history } }, runStarts) => {
     const [{ id, name, passwordReference }] = profiles.getSnapshot();
     const profile = { id, name, passwordId: passwordReference!.id };
     for (const runStart of runStarts) {
@@ -55,7 +55,7 @@ async function fillProfileField(app: AppDriver, field: ProfileOnlyError['field']
 
 /** Starts on the detail screen. */
 async function invalidatePassword(app: AppDriver) {
-  await app.control(({ phone }) => phone.invalidateBiometrics());
+  await app.runInPage(({ phone }) => phone.invalidateBiometrics());
   await app.pressButton(app.t('common.field.showPassword'));
   await app.getText(app.t('settings.defaultPassword.invalidated.title')).waitFor();
 }
@@ -155,7 +155,7 @@ export const states: ScreenState[] = [
   {
     name: 'form-no-screen-lock',
     async open(app) {
-      const beforeStart = () => app.control(({ phone }) => phone.setScreenLock('none'));
+      const beforeStart = () => app.runInPage(({ phone }) => phone.setScreenLock('none'));
       await app.launch({ path: '/profiles/new', beforeStart });
       await app
         .getText(app.t('settings.defaultPassword.noScreenLock.title'))
@@ -166,7 +166,7 @@ export const states: ScreenState[] = [
     name: 'form-unlock-canceled',
     async open(app) {
       await launchIntoDetail(app, 'Warehouse');
-      await app.control(({ phone }) => phone.cancelNextPrompt());
+      await app.runInPage(({ phone }) => phone.cancelNextPrompt());
       await submitNewPassword(app);
       await app.getText(app.t('settings.defaultPassword.saveErrors.canceled')).waitFor();
     },
@@ -176,7 +176,7 @@ export const states: ScreenState[] = [
     async open(app) {
       await launchIntoDetail(app, 'Warehouse');
       await app.pressButton(app.t('profiles.detail.edit'));
-      await app.control(({ phone }) => phone.failNextOperation('storageWrite'));
+      await app.runInPage(({ phone }) => phone.failNextOperation('storageWrite'));
       await app.pressButton(app.t('common.save'));
       await app.getText(app.t('settings.defaultPassword.saveErrors.failed')).waitFor();
     },

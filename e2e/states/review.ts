@@ -56,7 +56,7 @@ export const states: ScreenState[] = [
     name: 'changed-meanwhile',
     async open(app) {
       await reviewPortChange(app);
-      await app.control(({ site }) =>
+      await app.runInPage(({ site }) =>
         site.getControllers()[0].changeConfig(({ server }) => (server.port = 9000)),
       );
       await app.pressButton(app.t('review.apply'));

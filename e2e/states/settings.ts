@@ -25,7 +25,7 @@ async function openSettings(app: AppDriver) {
 async function openFilledSettings(app: AppDriver) {
   await openSettings(app);
   await storeDefaultPassword(app);
-  await app.control(async ({ services }, hosts) => {
+  await app.runInPage(async ({ services }, hosts) => {
     for (const host of hosts) {
       await services.trustedHosts.trustHost(host);
       await services.trustedHosts.recordLogin(host);
@@ -46,7 +46,7 @@ async function openReplacement(app: AppDriver) {
 }
 
 async function openWithoutScreenLock(app: AppDriver) {
-  await app.control(({ phone }) => phone.setScreenLock('none'));
+  await app.runInPage(({ phone }) => phone.setScreenLock('none'));
   await app.pressButton(app.t('settings.defaultPassword.title'));
   await app.getText(app.t('settings.defaultPassword.noScreenLock.title')).waitFor();
 }
@@ -96,7 +96,7 @@ export const states: ScreenState[] = [
     name: 'password-save-failed',
     async open(app) {
       await openReplacement(app);
-      await app.control(({ phone }) => phone.failNextOperation('keystoreWrite'));
+      await app.runInPage(({ phone }) => phone.failNextOperation('keystoreWrite'));
       await app.pressButton(app.t('common.save'));
       await app.getText(app.t('settings.defaultPassword.notSaved')).waitFor();
     },
@@ -129,7 +129,7 @@ export const states: ScreenState[] = [
     name: 'password-invalidated',
     async open(app) {
       await openStoredPassword(app);
-      await app.control(({ phone }) => phone.invalidateBiometrics());
+      await app.runInPage(({ phone }) => phone.invalidateBiometrics());
       await app.pressButton(app.t('common.field.showPassword'));
       await app.getText(app.t('settings.defaultPassword.invalidated.title')).waitFor();
     },
