@@ -54,7 +54,14 @@ export function configureAvahi(state: DeviceState): void {
   if (!state.hasMdns) {
     return;
   }
-  updateFile('/etc/avahi/avahi-daemon.conf', ['[server]', 'enable-dbus=no', 'use-ipv6=no']);
+  updateFile('/etc/avahi/avahi-daemon.conf', [
+    '[server]',
+    'enable-dbus=no',
+    'use-ipv6=no',
+    // An AAAA record can arrive before the A record, and the app then reconnects over IPv6.
+    '[publish]',
+    'publish-aaaa-on-ipv4=no',
+  ]);
   const hasChanged = updateFile('/etc/avahi/services/doorctl.service', [
     `<service-group><name>${state.activeConfig.network.hostname}</name><service>`,
     `<type>_${MDNS_SERVICE_NAME}._tcp</type><port>${SSH_PORT}</port>`,
