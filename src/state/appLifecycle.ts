@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import type { WiredLink } from '@controller/transports';
 
-import { cancelDeferredCloseAtom, closeRunConnectionAtom } from './apply';
+import { cancelDeferredExpiryAtom, requestRunExpiryAtom } from './apply';
 import { sessionAtom } from './session';
 import {
   expireSessionAtom,
@@ -23,7 +23,7 @@ interface BackgroundPeriod {
 const backgroundPeriodAtom = atom<BackgroundPeriod | null>(null);
 
 const handleBackgroundTimeoutAtom = atom(null, (get, set) => {
-  set(get(sessionAtom)?.status === 'applying' ? closeRunConnectionAtom : expireSessionAtom);
+  set(get(sessionAtom)?.status === 'applying' ? requestRunExpiryAtom : expireSessionAtom);
 });
 
 export const enterBackgroundAtom = atom(null, (get, set) => {
@@ -53,6 +53,6 @@ export const enterForegroundAtom = atom(null, (get, set) => {
     set(handleConnectionLossAtom);
   }
   // A user who returns during an attempt is present again when it ends.
-  set(cancelDeferredCloseAtom);
+  set(cancelDeferredExpiryAtom);
   set(startMonitorAtom);
 });

@@ -32,7 +32,7 @@ export const isAttemptRunningAtom = atom(
 );
 
 /** Set by the background timeout, which never aborts an attempt. */
-const isCloseDeferredAtom = atom(false);
+const isExpiryDeferredAtom = atom(false);
 
 /** True from the background timeout until the next attempt. */
 const isRunExpiredAtom = atom(false);
@@ -81,7 +81,7 @@ const finishAttemptAtom = atom(null, async (get, set, run: ApplyRun, outcome: Ap
       set(updateDraftAtom, { 'security.sshEnabled': false });
     }
   }
-  if (get(isCloseDeferredAtom)) {
+  if (get(isExpiryDeferredAtom)) {
     set(expireRunAtom);
   }
   set(reportOutcomeAtom, outcome);
@@ -175,15 +175,15 @@ export const getRunPasswordAtom = atom(
 );
 
 /**
- * Closes the run's connection, at once or when the attempt ends. The run keeps its credentials:
+ * Expires the run, at once or when the attempt ends. The run keeps its credentials:
  * "Check again" must work after the user has been in the system settings to change the address.
  */
-export const closeRunConnectionAtom = atom(null, (get, set) => {
+export const requestRunExpiryAtom = atom(null, (get, set) => {
   if (get(isAttemptRunningAtom)) {
-    set(isCloseDeferredAtom, true);
+    set(isExpiryDeferredAtom, true);
   } else {
     set(expireRunAtom);
   }
 });
 
-export const cancelDeferredCloseAtom = atom(null, (_get, set) => set(isCloseDeferredAtom, false));
+export const cancelDeferredExpiryAtom = atom(null, (_get, set) => set(isExpiryDeferredAtom, false));
